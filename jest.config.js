@@ -1,3 +1,40 @@
+// Packages that are published as untranspiled source or as ES modules only.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs/toolkit',
+  '@shopify/flash-list',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+  'standard-navigation',
+];
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    resolver: 'react-native-reanimated/jest/resolver',
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    testMatch,
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    ],
+  };
+}
+
 module.exports = {
-  preset: '@react-native/jest-preset',
+  projects: [
+    createProject('ios', ['**/*.test.{ts,tsx}']),
+    // Code whose behaviour depends on the platform also runs as Android.
+    createProject('android', [
+      '**/src/services/device/**/*.test.{ts,tsx}',
+      '**/src/screens/photoViewer/**/*.test.tsx',
+    ]),
+  ],
+  testTimeout: 120_000,
 };

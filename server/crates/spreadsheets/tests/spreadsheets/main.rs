@@ -1,0 +1,11 @@
+mod amounts;
+mod dates;
+mod dialects;
+mod export;
+mod limits;
+mod mapping;
+mod rows;
+mod sources;
+mod support;
+mod workbooks;
+mod years_and_grades;

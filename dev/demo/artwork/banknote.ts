@@ -1,0 +1,229 @@
+import type { Page } from '@playwright/test';
+
+import { addShadow, type Backdrop, drawBackdrop, drawImage } from './backdrop';
+import { renderEngraving } from './engraving';
+import { drawLaceBand, drawLaceRing, drawLobedDisc } from './guilloche';
+import { createRandom, type Random } from './random';
+import type { Color, Scene } from './raster';
+import {
+  mirrorShape,
+  moveShape,
+  repeatShape,
+  rotateShape,
+  SCRIPT_FONT,
+  SERIF_FONT,
+} from './shapes';
+
+export type BanknoteFace = {
+  /** Position of the engraved vignette. */
+  layout: 'left' | 'center' | 'right';
+  motif: string;
+};
+
+export type BanknoteDesign = {
+  name: string;
+  issuer: string;
+  value: string;
+  valueInWords: string;
+  promise: string;
+  issueDate: string;
+  serialNumber: string;
+  ink: Color;
+  underprint: [edge: string, center: string];
+  /** From 0 (crisp) to 1 (folded and stained). */
+  wear: number;
+  backdrop: Backdrop;
+  obverse: BanknoteFace;
+  reverse?: BanknoteFace;
+};
+
+const PAPER_COLOR = '#f3ecd9';
+const SERIAL_COLOR = '#b3261e';
+const PAPER_OUTLINE =
+  'M-640-358Q-320-363 0-358T640-360Q643-180 640 0T641 359Q320 363 0 358T-639 360Q-643 180-640 0T-640-358Z';
+
+function drawPrint(
+  text: string,
+  y: number,
+  fontSize: number,
+  color = 'currentColor',
+): string {
+  return `<text y="${y}" font-family="${SERIF_FONT}" font-weight="bold" font-size="${fontSize}" text-anchor="middle" fill="${color}">${text}</text>`;
+}
+
+function drawScript(text: string, y: number): string {
+  return `<text y="${y}" font-family="${SCRIPT_FONT}" font-size="38" text-anchor="middle" fill="currentColor">${text}</text>`;
+}
+
+/** Shaded capitals, as large as fits in `maxWidth`. */
+function drawHeading(text: string, y: number, maxWidth: number): string {
+  const fontSize = Math.min(66, maxWidth / (text.length * 0.73));
+  return (
+    `<g opacity=".28" transform="translate(3 3)">${drawPrint(text, y, fontSize)}</g>` +
+    drawPrint(text, y, fontSize)
+  );
+}
+
+/** The face value on a rosette of radius 120. */
+function drawCounter(value: string): string {
+  const fontSize = Math.min(124, 280 / value.length);
+  return (
+    drawLobedDisc(124, 12, PAPER_COLOR) +
+    drawLobedDisc(120, 12, 'currentColor') +
+    drawLaceRing(84, 116, 12, PAPER_COLOR) +
+    `<g opacity=".4">${drawLaceRing(24, 84, 12, PAPER_COLOR)}</g>
+     <g stroke="currentColor" stroke-width="10" paint-order="stroke">${drawPrint(value, fontSize * 0.35, fontSize, PAPER_COLOR)}</g>`
+  );
+}
+
+function drawRosette({ value, underprint }: BanknoteDesign): string {
+  return (
+    drawLaceRing(126, 178, 16, underprint[0]) +
+    drawLaceRing(118, 152, 24, 'currentColor') +
+    drawCounter(value)
+  );
+}
+
+function drawUnderprint({
+  underprint: [edgeColor, centerColor],
+}: BanknoteDesign): string {
+  const rings = repeatShape(9, ring =>
+    drawLaceRing(ring * 78, 100 + ring * 78, 12 + ring * 6, 'url(#iris)'),
+  );
+  return `<linearGradient id="iris" gradientUnits="userSpaceOnUse" x1="-600" x2="600">
+      <stop stop-color="${edgeColor}"/><stop offset=".5" stop-color="${centerColor}"/><stop offset="1" stop-color="${edgeColor}"/>
+    </linearGradient>
+    <clipPath id="field"><rect x="-610" y="-330" width="1220" height="660"/></clipPath>
+    <g clip-path="url(#field)" opacity=".62"><circle r="720" fill="url(#iris)" opacity=".3"/>${rings}</g>`;
+}
+
+function drawFrame(value: string): string {
+  const horizontalBand = drawLaceBand(1120, 42, PAPER_COLOR);
+  const corners = repeatShape(4, index =>
+    moveShape(
+      drawCounter(value),
+      index % 2 ? 546 : -546,
+      index < 2 ? -266 : 266,
+      0.6,
+    ),
+  );
+  return (
+    `<g fill="none" stroke="currentColor">
+      <rect x="-576" y="-296" width="1152" height="592" stroke-width="50"/>
+      <rect x="-601" y="-321" width="1202" height="642" stroke-width="11" stroke-dasharray="0 12" stroke-linecap="round"/>
+      <rect x="-545" y="-265" width="1090" height="530" stroke-width="2"/>
+    </g>` +
+    moveShape(horizontalBand, 0, -296) +
+    moveShape(horizontalBand, 0, 296) +
+    mirrorShape(moveShape(drawLaceBand(560, 42, PAPER_COLOR), 576, 0, 1, 90)) +
+    corners
+  );
+}
+
+function drawVignette(engravingUrl: string): string {
+  return (
+    drawLobedDisc(222, 28, 'currentColor') +
+    drawLaceRing(190, 218, 28, PAPER_COLOR) +
+    `<clipPath id="vignette"><circle r="176"/></clipPath>
+     <circle r="183" fill="${PAPER_COLOR}" stroke="currentColor" stroke-width="5"/>
+     <g clip-path="url(#vignette)">${drawImage(engravingUrl, 510)}</g>`
+  );
+}
+
+function drawSignature(random: Random): string {
+  const loops = repeatShape(9, index => {
+    const height = index % 4 === 0 ? 46 + random() * 20 : 8 + random() * 18;
+    return `c${14 + random() * 14} ${-height} ${-random() * 14} ${-height} ${8 + random() * 7} ${random() * 6 - 3.5}`;
+  });
+  return `<path d="M-56 0${loops}q40-8-6 8t-104 8q70-12 132-6" fill="none" stroke="#1d1a22" stroke-width="1.6"/>`;
+}
+
+function drawSerialNumber(serialNumber: string): string {
+  return `<text font-family="Nimbus Mono PS" font-weight="bold" font-size="36" text-anchor="middle" fill="${SERIAL_COLOR}">${serialNumber}</text>`;
+}
+
+function drawCenteredLayout(
+  design: BanknoteDesign,
+  vignette: string,
+  random: Random,
+): string {
+  const flanks = [-360, 360].map(
+    x =>
+      moveShape(drawRosette(design), x, 6, 0.7) +
+      moveShape(drawSerialNumber(design.serialNumber), x, -132) +
+      moveShape(drawSignature(random), x, 170),
+  );
+  return (
+    moveShape(vignette, 0, 8, 0.84) +
+    flanks.join('') +
+    drawHeading(design.issuer, -196, 900) +
+    drawHeading(design.valueInWords, 250, design.valueInWords.length * 42)
+  );
+}
+
+function drawOffsetLayout(
+  design: BanknoteDesign,
+  vignette: string,
+  direction: number,
+  random: Random,
+): string {
+  const textBlock =
+    drawScript(design.promise, -142) +
+    drawHeading(design.valueInWords, -68, 580) +
+    moveShape(drawRosette(design), 0, 44, 0.6) +
+    mirrorShape(moveShape(drawLaceBand(170, 44, 'currentColor'), 196, 44)) +
+    drawPrint(design.issueDate, 180, 29) +
+    moveShape(drawSignature(random), direction * 30, 234, 0.9) +
+    moveShape(drawSignature(random), direction * -150, 234, 0.9);
+  return (
+    moveShape(vignette, direction * 330, 20, 0.87) +
+    moveShape(textBlock, direction * -200, 0) +
+    moveShape(drawSerialNumber(design.serialNumber), direction * 310, 250) +
+    drawHeading(design.issuer, -192, 900)
+  );
+}
+
+/** Fibres, stains and fold marks, drawn over the print. */
+function drawPaperTexture(wear: number, random: Random): string {
+  const seed = Math.round(random() * 1000);
+  return `<filter id="creases" x="0" y="0" width="1" height="1">
+      <feTurbulence type="fractalNoise" baseFrequency=".006" numOctaves="6" seed="${seed}"/>
+      <feDiffuseLighting surfaceScale="${3 + wear * 8}" diffuseConstant="1.2"><feDistantLight azimuth="235" elevation="52"/></feDiffuseLighting>
+      <feComposite in2="SourceGraphic" operator="in"/>
+    </filter>
+    <radialGradient id="aging" r=".72"><stop offset=".55" stop-color="#a8803c" stop-opacity=".06"/><stop offset="1" stop-color="#8a6226" stop-opacity=".5"/></radialGradient>
+    <linearGradient id="fold"><stop offset=".4" stop-opacity="0"/><stop offset=".498" stop-opacity=".14"/><stop offset=".5" stop-opacity=".34"/><stop offset=".501" stop-color="#fff" stop-opacity=".26"/><stop offset=".56" stop-color="#fff" stop-opacity="0"/></linearGradient>
+    <path d="${PAPER_OUTLINE}" filter="url(#creases)" style="mix-blend-mode:multiply"/>
+    <g opacity="${wear}"><path d="${PAPER_OUTLINE}" fill="url(#aging)"/><path d="${PAPER_OUTLINE}" fill="url(#fold)"/></g>`;
+}
+
+export async function createBanknoteScene(
+  page: Page,
+  design: BanknoteDesign,
+  face: BanknoteFace,
+): Promise<Scene> {
+  const random = createRandom(design.name + face.layout);
+  const vignette = drawVignette(
+    await renderEngraving(page, face.motif, design.ink),
+  );
+  const print =
+    face.layout === 'center'
+      ? drawCenteredLayout(design, vignette, random)
+      : drawOffsetLayout(
+          design,
+          vignette,
+          face.layout === 'left' ? -1 : 1,
+          random,
+        );
+  const banknote =
+    addShadow(`<path d="${PAPER_OUTLINE}" fill="${PAPER_COLOR}"/>`, 8) +
+    `<g color="rgb(${design.ink})">${drawUnderprint(design)}${drawFrame(design.value)}${print}</g>` +
+    drawPaperTexture(design.wear, random);
+  return {
+    width: 1400,
+    height: 860,
+    content:
+      drawBackdrop(design.backdrop) +
+      rotateShape(banknote, (random() - 0.5) * 0.6),
+  };
+}

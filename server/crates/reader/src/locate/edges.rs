@@ -1,0 +1,167 @@
+use std::ops::RangeInclusive;
+
+use nalgebra::{Matrix2, Vector3};
+
+use super::geometry::{Point, PrincipalAxes};
+use super::pyramid::{Level, Pyramid};
+use super::statistics::compute_quantile;
+
+/// Edge maps are computed for the pyramid levels whose width and height are in this range.
+const MAP_SIZES: RangeInclusive<u32> = 12..=400;
+/// Chroma outweighs lightness because a shadow changes only the latter.
+const CHROMA_GAIN: f32 = 1.5;
+/// Weakest gradient that is an edge and not sensor noise, in 8-bit levels per pixel.
+pub(super) const MIN_EDGE_MAGNITUDE: f32 = 1.5;
+
+/// Converts RGB to lightness, red-green and yellow-blue channels.
+pub(super) fn convert_to_opponent(rgb: Vector3<f32>) -> Vector3<f32> {
+    let [red, green, blue]: [f32; 3] = rgb.into();
+    Vector3::new(
+        (red + green + blue) / 3.0,
+        CHROMA_GAIN * (red - green),
+        CHROMA_GAIN * ((red + green) / 2.0 - blue),
+    )
+}
+
+#[derive(Clone, Copy, Default)]
+pub(super) struct Gradient {
+    pub magnitude: f32,
+    /// Unit vector across the edge. Its sign is arbitrary.
+    pub normal: Point,
+}
+
+/// A local maximum of the gradient magnitude across an edge.
+pub(super) struct EdgePixel {
+    /// In pixels of the edge map.
+    pub position: Point,
+    pub normal: Point,
+    /// From 0 to 1: how far the magnitude exceeds the texture of the photo.
+    pub weight: f32,
+}
+
+/// The colour gradients of one pyramid level.
+pub(super) struct EdgeMap {
+    pub width: usize,
+    pub height: usize,
+    /// Photo pixels per pixel of the map.
+    pub pixel_size: f32,
+    /// The median gradient magnitude, which is that of the background in most photos.
+    pub texture_magnitude: f32,
+    pub edge_pixels: Vec<EdgePixel>,
+    gradients: Vec<Gradient>,
+}
+
+impl EdgeMap {
+    fn from_level(level: &Level) -> Self {
+        let gradients = compute_gradients(level);
+        let mut magnitudes: Vec<f32> = gradients
+            .iter()
+            .map(|gradient| gradient.magnitude)
+            .collect();
+        let mut map = Self {
+            width: level.image.width() as usize,
+            height: level.image.height() as usize,
+            pixel_size: level.pixel_size,
+            texture_magnitude: compute_quantile(&mut magnitudes, 0.5),
+            edge_pixels: Vec::new(),
+            gradients,
+        };
+        map.edge_pixels = map.find_edge_pixels();
+        map
+    }
+
+    /// Returns the row-major index of the pixel that contains `position`.
+    pub fn get_index(&self, position: Point) -> Option<usize> {
+        let (x, y) = (position.x as u32 as usize, position.y as u32 as usize);
+        (position.x >= 0.0 && position.y >= 0.0 && x < self.width && y < self.height)
+            .then(|| y * self.width + x)
+    }
+
+    /// The gradient is zero outside the map.
+    pub fn get_gradient(&self, position: Point) -> Gradient {
+        self.get_index(position)
+            .map_or_else(Gradient::default, |index| self.gradients[index])
+    }
+
+    /// Returns the magnitudes of the pixels whose centre, in photo pixels, passes `is_selected`.
+    pub fn collect_magnitudes(&self, is_selected: impl Fn(Point) -> bool) -> Vec<f32> {
+        self.iter_gradients()
+            .filter(|(position, _)| is_selected(position * self.pixel_size))
+            .map(|(_, gradient)| gradient.magnitude)
+            .collect()
+    }
+
+    fn iter_gradients(&self) -> impl Iterator<Item = (Point, &Gradient)> {
+        self.gradients
+            .chunks_exact(self.width)
+            .enumerate()
+            .flat_map(|(y, row)| {
+                let positions = (0..).map(move |x| Point::new(x as f32 + 0.5, y as f32 + 0.5));
+                positions.zip(row)
+            })
+    }
+
+    fn find_edge_pixels(&self) -> Vec<EdgePixel> {
+        let half_weight_magnitude = MIN_EDGE_MAGNITUDE + 2.0 * self.texture_magnitude;
+        self.iter_gradients()
+            .filter(|&(position, &Gradient { magnitude, normal })| {
+                magnitude >= MIN_EDGE_MAGNITUDE
+                    && magnitude > self.get_gradient(position + normal).magnitude
+                    && magnitude >= self.get_gradient(position - normal).magnitude
+            })
+            .map(|(position, &Gradient { magnitude, normal })| EdgePixel {
+                position,
+                normal,
+                weight: magnitude.powi(2) / (magnitude.powi(2) + half_weight_magnitude.powi(2)),
+            })
+            .collect()
+    }
+}
+
+/// Returns the edge maps of the small pyramid levels, finest first. A tiny or very narrow photo
+/// has none.
+pub(super) fn compute_edge_maps(pyramid: &Pyramid) -> Vec<EdgeMap> {
+    pyramid
+        .levels
+        .iter()
+        .filter(|level| {
+            MAP_SIZES.contains(&level.image.width()) && MAP_SIZES.contains(&level.image.height())
+        })
+        .map(EdgeMap::from_level)
+        .collect()
+}
+
+/// Returns the coarsest map whose pixels are no larger than `max_pixel_size`, or the finest.
+pub(super) fn select_edge_map(edge_maps: &[EdgeMap], max_pixel_size: f32) -> &EdgeMap {
+    edge_maps
+        .iter()
+        .rfind(|map| map.pixel_size <= max_pixel_size)
+        .unwrap_or(&edge_maps[0])
+}
+
+/// Sobel derivatives of each channel, combined through the colour structure tensor.
+fn compute_gradients(level: &Level) -> Vec<Gradient> {
+    let (width, height) = (level.image.width() as usize, level.image.height() as usize);
+    let colors: Vec<Vector3<f32>> = level
+        .image
+        .pixels()
+        .map(|pixel| convert_to_opponent(pixel.0.map(f32::from).into()))
+        .collect();
+    let mut gradients = vec![Gradient::default(); colors.len()];
+    for y in 1..height - 1 {
+        let [above, row, below] = [y - 1, y, y + 1].map(|y| &colors[y * width..][..width]);
+        for x in 1..width - 1 {
+            let falling = below[x + 1] - above[x - 1];
+            let rising = above[x + 1] - below[x - 1];
+            let dx = (falling + rising + 2.0 * (row[x + 1] - row[x - 1])) / 8.0;
+            let dy = (falling - rising + 2.0 * (below[x] - above[x])) / 8.0;
+            let tensor = Matrix2::new(dx.dot(&dx), dx.dot(&dy), dx.dot(&dy), dy.dot(&dy));
+            let axes = PrincipalAxes::from_tensor(tensor);
+            gradients[y * width + x] = Gradient {
+                magnitude: axes.major_value.sqrt(),
+                normal: axes.direction,
+            };
+        }
+    }
+    gradients
+}

@@ -1,0 +1,57 @@
+import type { TFunction } from 'i18next';
+import type { Condition, Language } from '../types/api';
+import type { DisplayPiece } from '../types/piece';
+import { findIssuer } from './issuers';
+import { joinParts } from './text';
+
+type Country = Pick<DisplayPiece, 'country' | 'countryCode'>;
+
+export function getCountryName(
+  { country, countryCode }: Country,
+  language: Language,
+) {
+  return findIssuer(countryCode)?.name[language] ?? country;
+}
+
+/** Equal for the pieces of one country, be it a known issuer or free text. */
+export function getCountryKey({ country, countryCode }: Country) {
+  return countryCode ?? country?.toLowerCase() ?? null;
+}
+
+export function formatYear(year: number | null, t: TFunction) {
+  if (year === null) {
+    return null;
+  }
+  return year < 0 ? t('piece.yearBc', { year: -year }) : String(year);
+}
+
+export function getPieceName(
+  piece: Pick<DisplayPiece, 'denomination' | 'title' | 'type'>,
+  t: TFunction,
+) {
+  return piece.denomination ?? piece.title ?? t(`piece.types.${piece.type}`);
+}
+
+/** "Spain · 1966". */
+export function formatOrigin(
+  piece: Country & { year: number | null; yearLabel?: string | null },
+  language: Language,
+  t: TFunction,
+) {
+  return joinParts([
+    getCountryName(piece, language),
+    formatYear(piece.year, t) ?? piece.yearLabel,
+  ]);
+}
+
+/** "XF · Extremely fine", or "Good" where the grade has no abbreviation. */
+export function formatCondition(condition: Condition, t: TFunction) {
+  const abbreviation = t(`piece.grades.${condition}`);
+  const name = t(`piece.conditions.${condition}`);
+  return abbreviation === name ? name : joinParts([abbreviation, name]);
+}
+
+/** The number in a denomination: "25" of "25 pesetas". */
+export function getFaceValue(denomination: string | null) {
+  return denomination?.match(/[\d¼½¾]+(?:[.,/]\d+)*/)?.[0] ?? null;
+}

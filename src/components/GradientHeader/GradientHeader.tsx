@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../styles';
+import { Gradient } from '../Gradient/Gradient';
+import { Text } from '../Text/Text';
+import { styles } from './styles';
+
+interface Props {
+  title?: string;
+  /** Shown beside `title`. */
+  actions?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The header of a tab. Its content uses the `ink` colours in both schemes. */
+export function GradientHeader({ title, actions, children }: Props) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
+      <Gradient />
+      {title !== undefined && (
+        <View style={styles.titleRow}>
+          <Text
+            role="heading"
+            variant="display"
+            color="ink"
+            maxFontSizeMultiplier={1.2}
+            style={styles.title}>
+            {title}
+          </Text>
+          {actions}
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}

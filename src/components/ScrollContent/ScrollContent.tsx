@@ -1,0 +1,21 @@
+import type { Ref } from 'react';
+import { ScrollView, type ScrollViewProps } from 'react-native';
+import { styles } from './styles';
+
+interface Props extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+}
+
+/** A scrolling column with the screen margin and even gaps. */
+export function ScrollContent({
+  contentContainerStyle,
+  ...scrollViewProps
+}: Props) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...scrollViewProps}
+    />
+  );
+}

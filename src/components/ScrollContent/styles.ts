@@ -1,0 +1,12 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../styles';
+
+export const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingBottom: spacing.xl,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xs,
+  },
+});

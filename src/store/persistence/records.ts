@@ -1,0 +1,48 @@
+import { zUser } from '../../types/api';
+import { pieceDraftSchema } from '../../types/draft';
+import { localPieceSchema } from '../../types/piece';
+import {
+  checkpointSchema,
+  queueEntrySchema,
+  rejectionSchema,
+} from '../../types/sync';
+import { profilePatchSchema } from '../slices/sessionSlice';
+import { settingsSchema } from '../slices/settingsSlice';
+import { RecordType } from './RecordType';
+
+/** The namespace of the records that belong to no user. */
+export const DEVICE_NAMESPACE = 'device';
+
+export const settingsRecord = new RecordType('settings', settingsSchema);
+export const userRecord = new RecordType('user', zUser);
+export const unsentProfileRecord = new RecordType(
+  'unsent-profile',
+  profilePatchSchema,
+);
+export const checkpointRecord = new RecordType('checkpoint', checkpointSchema);
+export const draftRecord = new RecordType('draft', pieceDraftSchema);
+export const queueEntryRecord = new RecordType(
+  'queue',
+  queueEntrySchema,
+  entry => entry.id,
+);
+export const rejectionRecord = new RecordType(
+  'rejection',
+  rejectionSchema,
+  rejection => rejection.id,
+);
+
+/** The keys sort by creation time, so that the newest pieces load first. */
+export const pieceRecord = new RecordType(
+  'piece',
+  localPieceSchema,
+  piece => `${piece.createdAt}/${piece.id}`,
+);
+
+/** What the server does not have, and a forced sign-out therefore keeps. */
+export const UNSENT_RECORD_TYPES = [
+  draftRecord,
+  queueEntryRecord,
+  rejectionRecord,
+  unsentProfileRecord,
+];

@@ -1,0 +1,92 @@
+import type { Services } from '../../services/createServices';
+import type { AppStore } from '../createStore';
+import { requireUserId } from '../slices/sessionSlice';
+import { connectivityChanged } from '../slices/syncSlice';
+import { expireSession } from '../thunks/session';
+import type { RootState } from '../types';
+import { createScheduler } from './createScheduler';
+import { createSessionDispatch } from './createSessionDispatch';
+import { syncOnce } from './syncOnce';
+import { syncPhotoFiles } from './syncPhotoFiles';
+
+/** Calls `listener` when the result of `select` changes to a defined value. */
+function watchState(
+  store: AppStore,
+  select: (state: RootState) => unknown,
+  listener: () => void,
+) {
+  let currentValue = select(store.getState());
+  return store.subscribe(() => {
+    const previousValue = currentValue;
+    currentValue = select(store.getState());
+    if (currentValue !== previousValue && currentValue !== undefined) {
+      listener();
+    }
+  });
+}
+
+/** Keeps the signed-in user's data in sync until `stop` is called. */
+export function startSync(store: AppStore, services: Services) {
+  const { api, eventSocket, network } = services;
+  const userId = requireUserId(store.getState());
+  let isStopped = false;
+  const dispatch = createSessionDispatch(
+    store,
+    services,
+    () => !isStopped && store.getState().session.serverUser?.id === userId,
+  );
+
+  // Thumbnails have their own scheduler, so that thousands delay no edit.
+  const photoScheduler = createScheduler(() => dispatch(syncPhotoFiles()));
+  const scheduler = createScheduler(() => dispatch(syncOnce()));
+
+  /** For when the connection may have died unnoticed. */
+  function resumeSync() {
+    eventSocket.connect();
+    scheduler.requestRun();
+    photoScheduler.requestRun();
+  }
+
+  const unsubscribers = [
+    watchState(
+      store,
+      state => state.collection.queue.at(-1),
+      scheduler.requestRun,
+    ),
+    watchState(
+      store,
+      state => state.session.unsentProfile,
+      scheduler.requestRun,
+    ),
+    watchState(
+      store,
+      ({ collection }) =>
+        collection.isLoaded ? collection.checkpoint?.cursor : undefined,
+      photoScheduler.requestRun,
+    ),
+    api.tokens.subscribeToExpiry(() => store.dispatch(expireSession())),
+    eventSocket.subscribe(eventType => {
+      if (['ready', 'pieces', 'account'].includes(eventType)) {
+        scheduler.requestRun();
+      }
+    }),
+    network.subscribe(isOnline => {
+      const wasOnline = store.getState().sync.isOnline;
+      dispatch(connectivityChanged(isOnline));
+      if (isOnline && !wasOnline) {
+        resumeSync();
+      }
+    }),
+  ];
+
+  function stop() {
+    isStopped = true;
+    unsubscribers.forEach(unsubscribe => unsubscribe());
+    eventSocket.disconnect();
+    scheduler.stop();
+    photoScheduler.stop();
+  }
+
+  resumeSync();
+  return { syncNow: scheduler.requestRun, resumeSync, stop };
+}

@@ -1,0 +1,25 @@
+import { type QueryKey, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import type { ServerEventType } from '../services/api/EventSocket';
+import { useServices } from './useServices';
+
+/**
+ * Invalidates the queries under `queryKey`, a stable reference, on each live
+ * event of `eventType` and on each reconnection.
+ */
+export function useLiveQueryKey(
+  queryKey: QueryKey,
+  eventType: ServerEventType,
+) {
+  const { eventSocket } = useServices();
+  const queryClient = useQueryClient();
+  useEffect(
+    () =>
+      eventSocket.subscribe(receivedType => {
+        if (receivedType === eventType || receivedType === 'ready') {
+          queryClient.invalidateQueries({ queryKey });
+        }
+      }),
+    [eventSocket, eventType, queryClient, queryKey],
+  );
+}

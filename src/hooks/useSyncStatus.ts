@@ -1,0 +1,19 @@
+import { useAppSelector } from '../store/hooks';
+
+/** The one word that sums up the sync, the most urgent first. */
+export function useSyncStatus() {
+  return useAppSelector(({ collection, sync }) => {
+    if (collection.rejections.length > 0) {
+      return 'attention';
+    }
+    if (!sync.isOnline) {
+      return 'offline';
+    }
+    if (sync.hasFailed) {
+      return 'retrying';
+    }
+    return collection.queue.length > 0 || !collection.checkpoint
+      ? 'syncing'
+      : 'synced';
+  });
+}

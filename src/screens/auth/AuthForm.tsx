@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Banner } from '../../components/Banner/Banner';
+import { Button } from '../../components/Button/Button';
+import { Card } from '../../components/Card/Card';
+import { Logo } from '../../components/Logo/Logo';
+import { Screen } from '../../components/Screen/Screen';
+import { ScrollContent } from '../../components/ScrollContent/ScrollContent';
+import { Text } from '../../components/Text/Text';
+import type { useSubmit } from '../../hooks/useZodForm';
+import { useStyles } from './styles';
+
+interface Props {
+  title: string;
+  subtitle: string;
+  submitLabel: string;
+  submission: ReturnType<typeof useSubmit>;
+  /** Links and notes under the card. */
+  secondaryContent?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every form that asks for credentials. */
+export function AuthForm({
+  title,
+  subtitle,
+  submitLabel,
+  submission,
+  secondaryContent,
+  children,
+}: Props) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { submitForm, isSubmitting, errorMessage } = submission;
+  return (
+    <Screen
+      onBack={navigation.goBack}
+      footer={
+        <Button
+          label={submitLabel}
+          flexGrow={1}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }>
+      <ScrollContent>
+        <View style={styles.formHeader}>
+          <View style={styles.formTitles}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            <Text color="textSecondary">{subtitle}</Text>
+          </View>
+          <Logo size={72} />
+        </View>
+        {errorMessage !== undefined && (
+          <Banner tone="danger" message={errorMessage} />
+        )}
+        <Card style={styles.formCard}>{children}</Card>
+        {secondaryContent}
+      </ScrollContent>
+    </Screen>
+  );
+}

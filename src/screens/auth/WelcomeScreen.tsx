@@ -1,0 +1,76 @@
+import Languages from 'lucide-react-native/icons/languages';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from '../../components/Banner/Banner';
+import { Button } from '../../components/Button/Button';
+import { Gradient } from '../../components/Gradient/Gradient';
+import { Logo } from '../../components/Logo/Logo';
+import { Text } from '../../components/Text/Text';
+import { useShowError } from '../../hooks/useErrorMessage';
+import { useLanguage } from '../../i18n/useLanguage';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { changeLanguage } from '../../store/thunks/settings';
+import type { StackScreenProps } from '../../types/navigation';
+import { LANGUAGE_NAMES } from '../../utils/locale';
+import { useStyles } from './styles';
+
+const LOGO_HEIGHT_FRACTION = 0.27;
+
+export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const dispatch = useAppDispatch();
+  const showError = useShowError();
+  const endReason = useAppSelector(state => state.session.endReason);
+  const otherLanguage = useLanguage() === 'es' ? 'en' : 'es';
+  const logoSize = Math.round(
+    useWindowDimensions().height * LOGO_HEIGHT_FRACTION,
+  );
+  return (
+    <ScrollView
+      bounces={false}
+      style={styles.welcome}
+      contentContainerStyle={[
+        styles.welcomeContent,
+        { paddingBottom: insets.bottom, paddingTop: insets.top },
+      ]}>
+      <View style={styles.hero}>
+        <View style={[styles.ring, styles.outerRing, { width: logoSize * 2 }]}>
+          <Gradient />
+        </View>
+        <View style={[styles.ring, { width: logoSize * 1.42 }]} />
+        <Logo size={logoSize} />
+      </View>
+      <View style={styles.welcomeBody}>
+        <Text role="heading" variant="display" align="center">
+          exergo
+        </Text>
+        <Text color="textSecondary" align="center" style={styles.tagline}>
+          {t('auth.tagline')}
+        </Text>
+        {endReason && (
+          <Banner tone="info" message={t(`auth.sessionEnded.${endReason}`)} />
+        )}
+        <Button
+          label={t('auth.createAccount')}
+          onPress={() => navigation.navigate('SignUp')}
+        />
+        <Button
+          label={t('auth.signIn')}
+          variant="secondary"
+          onPress={() => navigation.navigate('SignIn')}
+        />
+        <Button
+          label={LANGUAGE_NAMES[otherLanguage]}
+          icon={Languages}
+          variant="plain"
+          onPress={() =>
+            dispatch(changeLanguage(otherLanguage)).catch(showError)
+          }
+        />
+      </View>
+    </ScrollView>
+  );
+}

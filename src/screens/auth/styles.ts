@@ -1,0 +1,45 @@
+import { createStyles, radius, spacing } from '../../styles';
+
+export const useStyles = createStyles(colors => ({
+  launch: {
+    alignItems: 'center',
+    backgroundColor: colors.background,
+    flex: 1,
+    justifyContent: 'center',
+  },
+  welcome: { backgroundColor: colors.surface },
+  welcomeContent: { flexGrow: 1, overflow: 'hidden' },
+  hero: {
+    alignItems: 'center',
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.xl,
+  },
+  ring: {
+    aspectRatio: 1,
+    backgroundColor: colors.surface,
+    borderRadius: radius.full,
+    overflow: 'hidden',
+    position: 'absolute',
+  },
+  outerRing: { opacity: 0.18 },
+  welcomeBody: {
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.xxl,
+  },
+  tagline: {
+    alignSelf: 'center',
+    marginBottom: spacing.md,
+    marginTop: -spacing.xxs,
+    maxWidth: 230,
+  },
+  formHeader: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  formTitles: { flex: 1, gap: spacing.xxs },
+  formCard: { gap: spacing.md },
+}));

@@ -1,0 +1,165 @@
+import { screen } from '@testing-library/react-native';
+import {
+  getField,
+  pressButton,
+  renderApp,
+  selectOption,
+  settle,
+  typeText,
+} from '../../../test/renderApp';
+
+const PESETAS = {
+  denomination: '100 pesetas',
+  country: 'España',
+  countryCode: 'ES',
+  year: 1966,
+  condition: 'vf',
+};
+const PESO = {
+  type: 'banknote',
+  denomination: '1 peso',
+  country: 'México',
+  countryCode: 'MX',
+  year: 1970,
+};
+
+function listTileLabels() {
+  return screen
+    .queryAllByRole('button', { name: /pes(o|etas)/ })
+    .map(tile => tile.props.accessibilityLabel);
+}
+
+describe('the totals', () => {
+  it('have one line per currency', async () => {
+    await renderApp({
+      pieces: [
+        { pricePaid: '7.00', currency: 'USD' },
+        { pricePaid: '0.10' },
+        { pricePaid: '0.20' },
+      ],
+    });
+
+    expect(screen.getByLabelText('Invested: €0.30, US$7')).toBeOnTheScreen();
+  });
+
+  it('drop the prices of a deleted piece', async () => {
+    await renderApp({
+      pieces: [{ ...PESO, sellingPrice: '10.00' }, { sellingPrice: '15.00' }],
+    });
+
+    await pressButton(/1 peso/);
+    await pressButton('More actions');
+    await pressButton('Delete piece');
+    await pressButton('Delete');
+
+    expect(screen.getByLabelText('Selling value: €15')).toBeOnTheScreen();
+  });
+});
+
+describe('the grid', () => {
+  it("names a piece's country in the user's language", async () => {
+    await renderApp({ pieces: [PESETAS] });
+
+    expect(listTileLabels()).toEqual(['100 pesetas, Spain, 1966']);
+  });
+
+  it('filters by type', async () => {
+    await renderApp({ pieces: [PESETAS, PESO] });
+
+    await selectOption('Banknotes');
+
+    expect(listTileLabels()).toEqual(['1 peso, Mexico, 1970']);
+  });
+
+  it('counts the matches of a condition filter', async () => {
+    await renderApp({ pieces: [PESETAS, PESO] });
+    await pressButton('Sort and filter');
+
+    await selectOption('VF');
+
+    expect(
+      screen.getByRole('button', { name: 'Show 1 piece' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('names a search without results, and clears it', async () => {
+    await renderApp({ pieces: [PESETAS] });
+    await typeText('Search', 'thaler');
+    expect(screen.getByText('Nothing matches “thaler”.')).toBeOnTheScreen();
+
+    await pressButton('Clear search');
+
+    expect(getField('Search')).toHaveDisplayValue('');
+  });
+
+  it('renders only the tile of the piece that changed', async () => {
+    const { server, user, pieces, phone } = await renderApp({
+      pieces: Array(6).fill(PESETAS),
+    });
+    const listTileProps = () =>
+      screen.getAllByTestId('piece-tile').map(tile => tile.props);
+    const propsBefore = listTileProps();
+
+    server.pieces.updatePiece(user, pieces[2].id, { year: 1970 });
+    await settle(() => phone.receiveEvent('pieces'));
+
+    expect(
+      listTileProps().filter(props => !propsBefore.includes(props)).length,
+    ).toBe(1);
+  });
+});
+
+it('shows a quiet banner while offline', async () => {
+  const { phone } = await renderApp({ pieces: [PESETAS] });
+
+  await settle(() => phone.setOnline(false));
+
+  expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+});
+
+describe('Piece Detail', () => {
+  it('shows the gain over the price paid', async () => {
+    await renderApp({
+      pieces: [{ pricePaid: '38.00', sellingPrice: '55.00' }],
+    });
+
+    await pressButton('5 pesetas');
+
+    expect(screen.getByText('+45%')).toBeOnTheScreen();
+  });
+
+  it('says so when another device deletes the piece', async () => {
+    const { server, user, pieces, phone } = await renderApp({ pieces: [{}] });
+    await pressButton('5 pesetas');
+
+    server.pieces.deletePiece(user, pieces[0].id);
+    await settle(() => phone.receiveEvent('pieces'));
+
+    expect(screen.getByText('This piece was deleted')).toBeOnTheScreen();
+  });
+
+  it('duplicates a piece without its serial number', async () => {
+    const { server, user } = await renderApp({
+      pieces: [{ ...PESO, serialNumber: 'A123' }],
+    });
+    await pressButton(/1 peso/);
+    await pressButton('More actions');
+
+    await pressButton(/Duplicate/);
+    await pressButton('Save');
+
+    expect(server.pieces.listPieces(user)[1]).toMatchObject({
+      ...PESO,
+      serialNumber: null,
+    });
+  });
+});
+
+it('opens the filtered grid from a country in Insights', async () => {
+  await renderApp({ pieces: [PESETAS, PESO] });
+  await pressButton('Insights');
+
+  await pressButton('Mexico, 1 piece');
+
+  expect(listTileLabels()).toEqual(['1 peso, Mexico, 1970']);
+});

@@ -1,0 +1,180 @@
+import { FlashList } from '@shopify/flash-list';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+} from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { NoResultsState } from '../../../components/EmptyState/NoResultsState';
+import { StatusBarCover } from '../../../components/StatusBarCover/StatusBarCover';
+import { useSession } from '../../../hooks/useSession';
+import { useLanguage } from '../../../i18n/useLanguage';
+import type { DisplayPiece, PhotoScope } from '../../../types/piece';
+import {
+  DEFAULT_QUERY,
+  filterPieces,
+  type PieceQuery,
+  sortPieces,
+} from '../../../utils/pieceQuery';
+import { FilterSummary } from './FilterSummary';
+import { GridSkeleton } from './GridSkeleton';
+import { PieceTile } from './PieceTile';
+import { SearchBar } from './SearchBar';
+import { useStyles } from './styles';
+import { useGridLayout } from './useGridLayout';
+import { usePinnedBar } from './usePinnedBar';
+
+const AnimatedGrid = Animated.createAnimatedComponent(FlashList<DisplayPiece>);
+
+/** A new piece appears at the top, instead of above the visible rows. */
+const FREE_CONTENT_POSITION = { disabled: true };
+
+const getPieceId = (piece: DisplayPiece) => piece.id;
+
+interface Props {
+  /** Newest first. */
+  pieces: DisplayPiece[];
+  scope: PhotoScope;
+  query: PieceQuery;
+  /** More pieces are on their way, so finding none is not yet a result. */
+  isLoading: boolean;
+  /** Scrolls away; the search bar under it stays. */
+  header?: ReactNode;
+  /** The status bar's height, when the grid scrolls under it. */
+  topInset?: number;
+  /** Shown between the search bar and the grid. */
+  notices?: ReactNode;
+  emptyState: ReactElement;
+  onQueryChange: (query: PieceQuery) => void;
+  /** Must be a stable reference, or every tile renders again. */
+  onPiecePress: (piece: DisplayPiece) => void;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** The searchable grid of an own or a shared collection. */
+export function PieceBrowser({
+  pieces,
+  scope,
+  query,
+  isLoading,
+  header,
+  topInset = 0,
+  notices,
+  emptyState,
+  onQueryChange,
+  onPiecePress,
+  onRefresh,
+}: Props) {
+  const styles = useStyles();
+  const language = useLanguage();
+  const { defaultCurrency } = useSession().user;
+  const { columnCount, imageSize } = useGridLayout();
+  const pinnedBar = usePinnedBar(topInset);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const deferredQuery = useDeferredValue(query);
+  const { sortOrder } = deferredQuery;
+  const sortedPieces = useMemo(
+    () => sortPieces(pieces, sortOrder, language, defaultCurrency),
+    [pieces, sortOrder, language, defaultCurrency],
+  );
+  const matches = useMemo(
+    () => filterPieces(sortedPieces, deferredQuery),
+    [sortedPieces, deferredQuery],
+  );
+  const isEmpty = pieces.length === 0 && !isLoading;
+
+  const renderTile = useCallback(
+    ({ item }: { item: DisplayPiece }) => (
+      <PieceTile
+        piece={item}
+        scope={scope}
+        imageSize={imageSize}
+        onPress={onPiecePress}
+      />
+    ),
+    [imageSize, onPiecePress, scope],
+  );
+
+  function clearFilters() {
+    onQueryChange({ ...DEFAULT_QUERY, sortOrder });
+  }
+
+  function renderEmptyGrid() {
+    if (isLoading) {
+      return <GridSkeleton columnCount={columnCount} />;
+    }
+    return isEmpty ? (
+      emptyState
+    ) : (
+      <NoResultsState
+        searchText={deferredQuery.searchText.trim()}
+        onClear={clearFilters}
+      />
+    );
+  }
+
+  async function handleRefresh() {
+    setIsRefreshing(true);
+    await onRefresh();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <View style={styles.browser}>
+      <AnimatedGrid
+        data={matches}
+        renderItem={renderTile}
+        keyExtractor={getPieceId}
+        numColumns={columnCount}
+        contentContainerStyle={styles.grid}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={FREE_CONTENT_POSITION}
+        progressViewOffset={topInset}
+        refreshing={isRefreshing}
+        onRefresh={handleRefresh}
+        onScroll={pinnedBar.handleScroll}
+        scrollEventThrottle={16}
+        ListHeaderComponent={
+          <View style={styles.listHeader}>
+            <View onLayout={pinnedBar.measureHeader}>{header}</View>
+            {!isEmpty && (
+              <View style={{ paddingTop: pinnedBar.barHeight }}>
+                <FilterSummary
+                  query={query}
+                  matchCount={matches.length}
+                  onQueryChange={onQueryChange}
+                  onClear={clearFilters}
+                />
+              </View>
+            )}
+            {notices}
+          </View>
+        }
+        ListEmptyComponent={
+          <View style={!isLoading && styles.emptyGrid}>
+            {renderEmptyGrid()}
+          </View>
+        }
+      />
+      {!isEmpty && (
+        <Animated.View
+          onLayout={pinnedBar.measureBar}
+          style={[styles.pinnedBar, pinnedBar.barStyle]}>
+          <SearchBar
+            pieces={pieces}
+            query={query}
+            matchCount={matches.length}
+            onQueryChange={onQueryChange}
+          />
+        </Animated.View>
+      )}
+      <StatusBarCover height={topInset} scrollOffset={pinnedBar.scrollOffset} />
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+
+/**
+ * Moves a bar with the end of a list's header until it reaches `topInset`.
+ * FlashList's sticky headers are copies, in which a text field loses focus.
+ */
+export function usePinnedBar(topInset: number) {
+  const [headerHeight, setHeaderHeight] = useState<number | null>(null);
+  const [barHeight, setBarHeight] = useState(0);
+  const scrollOffset = useSharedValue(0);
+  return {
+    barHeight,
+    scrollOffset,
+    barStyle: useAnimatedStyle(() => ({
+      opacity: headerHeight === null ? 0 : 1,
+      transform: [
+        {
+          translateY: Math.max(
+            topInset,
+            (headerHeight ?? 0) - scrollOffset.get(),
+          ),
+        },
+      ],
+    })),
+    handleScroll: useAnimatedScrollHandler(event =>
+      scrollOffset.set(event.contentOffset.y),
+    ),
+    measureHeader: (event: LayoutChangeEvent) =>
+      setHeaderHeight(event.nativeEvent.layout.height),
+    measureBar: (event: LayoutChangeEvent) =>
+      setBarHeight(event.nativeEvent.layout.height),
+  };
+}

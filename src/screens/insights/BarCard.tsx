@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../components/Card/Card';
+import { ProgressBar } from '../../components/ProgressBar/ProgressBar';
+import { Text } from '../../components/Text/Text';
+import { Touchable } from '../../components/Touchable/Touchable';
+import { styles } from './styles';
+
+interface Props {
+  title: string;
+  color: string;
+  bars: { label: string; count: number; onPress?: () => void }[];
+  collapsedBarCount?: number;
+}
+
+export function BarCard({
+  title,
+  color,
+  bars,
+  collapsedBarCount = Infinity,
+}: Props) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (bars.length === 0) {
+    return null;
+  }
+  const maxCount = Math.max(...bars.map(bar => bar.count));
+  const visibleBars = isExpanded ? bars : bars.slice(0, collapsedBarCount);
+  return (
+    <Card style={styles.barCard}>
+      <View style={[styles.spacedRow, styles.touchTarget]}>
+        <Text role="heading" weight="semiBold">
+          {title}
+        </Text>
+        {bars.length > collapsedBarCount && (
+          <Touchable
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+            style={[styles.spacedRow, styles.touchTarget]}>
+            <Text variant="label" color="textSecondary">
+              {isExpanded
+                ? t('insights.showFewer')
+                : t('insights.showAll', { total: bars.length })}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      {visibleBars.map(({ label, count, onPress }, index) => {
+        const Row = onPress ? Touchable : View;
+        return (
+          <Row
+            key={index}
+            accessible
+            aria-label={`${label}, ${t('common.pieceCount', { count })}`}
+            style={[styles.bar, styles.touchTarget]}
+            {...(onPress && { onPress })}>
+            <View style={styles.spacedRow}>
+              <Text variant="label" style={styles.barLabel}>
+                {label}
+              </Text>
+              <Text variant="label" weight="bold">
+                {t('common.number', { value: count })}
+              </Text>
+            </View>
+            <ProgressBar
+              label={label}
+              fraction={count / maxCount}
+              fillColor={color}
+            />
+          </Row>
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,3 @@
+export function SellerConsoleScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShopItemEditorScreen() {
+  return null;
+}

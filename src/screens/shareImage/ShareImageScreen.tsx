@@ -1,0 +1,3 @@
+export function ShareImageScreen() {
+  return null;
+}

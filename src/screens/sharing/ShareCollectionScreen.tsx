@@ -1,0 +1,3 @@
+export function ShareCollectionScreen() {
+  return null;
+}

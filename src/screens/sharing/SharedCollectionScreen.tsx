@@ -1,0 +1,3 @@
+export function SharedCollectionScreen() {
+  return null;
+}

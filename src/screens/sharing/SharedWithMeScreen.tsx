@@ -1,0 +1,3 @@
+export function SharedWithMeScreen() {
+  return null;
+}

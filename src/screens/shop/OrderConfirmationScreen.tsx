@@ -1,0 +1,3 @@
+export function OrderConfirmationScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShopItemScreen() {
+  return null;
+}

@@ -51,6 +51,7 @@ module.exports = {
     'react-native/no-color-literals': 'error',
   },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     restrictDirectory('src', []),
     ...LAYERS.map((layer, index) =>
       restrictDirectory(`src/${layer}`, LAYERS.slice(0, index)),

@@ -28,6 +28,7 @@ export type BanknoteDesign = {
   promise: string;
   issueDate: string;
   serialNumber: string;
+  frame: keyof typeof FRAMES;
   ink: Color;
   underprint: [edge: string, center: string];
   /** From 0 (crisp) to 1 (folded and stained). */
@@ -97,7 +98,7 @@ function drawUnderprint({
     <g clip-path="url(#field)" opacity=".62"><circle r="720" fill="url(#iris)" opacity=".3"/>${rings}</g>`;
 }
 
-function drawFrame(value: string): string {
+function drawLaceFrame(value: string): string {
   const horizontalBand = drawLaceBand(1120, 42, PAPER_COLOR);
   const corners = repeatShape(4, index =>
     moveShape(
@@ -119,6 +120,34 @@ function drawFrame(value: string): string {
     corners
   );
 }
+
+function drawRosetteFrame(value: string): string {
+  const rosette =
+    drawLobedDisc(120, 10, 'currentColor') +
+    drawLaceRing(20, 114, 10, PAPER_COLOR) +
+    drawLobedDisc(30, 10, PAPER_COLOR);
+  const band =
+    '<rect x="-610" y="-30" width="1220" height="60" fill="currentColor" opacity=".3"/>' +
+    drawLaceBand(1220, 60, 'currentColor') +
+    repeatShape(11, index =>
+      moveShape('<use href="#rosette"/>', (index - 5) * 78, 0, 0.29),
+    );
+  const tablet =
+    `<rect x="-84" y="-44" width="168" height="88" rx="20" fill="currentColor"/>
+     <rect x="-78" y="-38" width="156" height="76" rx="15" fill="none" stroke="${PAPER_COLOR}" stroke-width="1.5"/>` +
+    drawPrint(value, 21, 60, PAPER_COLOR);
+  const corners = repeatShape(4, index =>
+    moveShape(tablet, index % 2 ? 530 : -530, index < 2 ? -290 : 290),
+  );
+  return (
+    `<defs><g id="rosette">${rosette}</g></defs>` +
+    moveShape(band, 0, -300) +
+    moveShape(band, 0, 300) +
+    corners
+  );
+}
+
+const FRAMES = { lace: drawLaceFrame, rosettes: drawRosetteFrame };
 
 function drawVignette(engravingUrl: string): string {
   return (
@@ -217,7 +246,7 @@ export async function createBanknoteScene(
         );
   const banknote =
     addShadow(`<path d="${PAPER_OUTLINE}" fill="${PAPER_COLOR}"/>`, 8) +
-    `<g color="rgb(${design.ink})">${drawUnderprint(design)}${drawFrame(design.value)}${print}</g>` +
+    `<g color="rgb(${design.ink})">${drawUnderprint(design)}${FRAMES[design.frame](design.value)}${print}</g>` +
     drawPaperTexture(design.wear, random);
   return {
     width: 1400,

@@ -11,7 +11,7 @@ import type {
   Session,
   SignUpRequest,
   User,
-} from '../../src/services/api/generated/types.gen';
+} from '../../src/types/api';
 import type { DemoLogin } from './logins';
 
 export type DemoAccount = { user: User; http: AxiosInstance };
@@ -36,6 +36,19 @@ export async function ignoreErrorCodes<Result>(
   }
 }
 
+export async function loadAccount(
+  apiUrl: string,
+  accessToken: string,
+): Promise<DemoAccount> {
+  const http = axios.create({
+    baseURL: apiUrl,
+    headers: { Authorization: `Bearer ${accessToken}` },
+    proxy: false,
+  });
+  const { data: user } = await http.get<User>('/account');
+  return { user, http };
+}
+
 /** Signs in or up. Resolves with null when the password has been changed. */
 export async function openAccount(
   apiUrl: string,
@@ -54,11 +67,7 @@ export async function openAccount(
       ['email_taken'],
       http.post<Session>('/auth/signup', newAccount),
     ));
-  if (!response) {
-    return null;
-  }
-  http.defaults.headers.common.Authorization = `Bearer ${response.data.accessToken}`;
-  return { user: response.data.user, http };
+  return response && loadAccount(apiUrl, response.data.accessToken);
 }
 
 /** Returns the same id on every run, so that the server detects a replay. */

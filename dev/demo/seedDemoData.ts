@@ -4,7 +4,7 @@ import type {
   CreateShopItemRequest,
   OrderList,
   ShareCode,
-} from '../../src/services/api/generated/types.gen';
+} from '../../src/types/api';
 import { ANDRES_PIECES } from './data/andresPieces';
 import { LUCIA_BANKNOTES_AND_MEDALS } from './data/luciaBanknotesAndMedals';
 import { LUCIA_SPANISH_COINS } from './data/luciaSpanishCoins';
@@ -16,10 +16,17 @@ import {
   type DemoAccount,
   deriveId,
   ignoreErrorCodes,
+  loadAccount,
   openAccount,
   uploadPhotos,
 } from './demoAccount';
 import { ANDRES_LOGIN, LUCIA_LOGIN, SELLER_LOGIN } from './logins';
+
+const LUCIA_PIECES = {
+  ...LUCIA_SPANISH_COINS,
+  ...LUCIA_WORLD_COINS,
+  ...LUCIA_BANKNOTES_AND_MEDALS,
+};
 
 async function seedPieces(owner: DemoAccount, pieces: DemoPieces) {
   for (const [name, fields] of Object.entries(pieces)) {
@@ -137,9 +144,7 @@ export async function seedDemoData({
 
   await grantSeller(seller.user.email);
   await Promise.all([
-    seedPieces(lucia, LUCIA_SPANISH_COINS),
-    seedPieces(lucia, LUCIA_WORLD_COINS),
-    seedPieces(lucia, LUCIA_BANKNOTES_AND_MEDALS),
+    seedPieces(lucia, LUCIA_PIECES),
     seedPieces(andres, ANDRES_PIECES),
     seedShopItems(seller),
   ]);
@@ -148,4 +153,15 @@ export async function seedDemoData({
   await seedOrders(lucia, seller, LUCIA_ORDERS);
   await seedOrders(andres, seller, ANDRES_ORDERS);
   await Promise.all(unseededAccounts.map(markSeeded));
+}
+
+/** Adds Lucía's pieces to the account that `accessToken` belongs to. */
+export async function seedDemoPieces({
+  apiUrl,
+  accessToken,
+}: {
+  apiUrl: string;
+  accessToken: string;
+}): Promise<void> {
+  await seedPieces(await loadAccount(apiUrl, accessToken), LUCIA_PIECES);
 }

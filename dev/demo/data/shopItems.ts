@@ -1,4 +1,4 @@
-import type { CreateShopItemRequest } from '../../../src/services/api/generated/types.gen';
+import type { CreateShopItemRequest } from '../../../src/types/api';
 
 /** Keyed by the prefix of the item's file names in dev/demo/photos/. */
 export const SHOP_ITEMS = {

@@ -2,7 +2,7 @@ import type {
   CheckoutRequest,
   CreatePieceRequest,
   OrderStatus,
-} from '../../../src/services/api/generated/types.gen';
+} from '../../../src/types/api';
 import type { SHOP_ITEMS } from './shopItems';
 
 /** Keyed by the prefix of the piece's file names in dev/demo/photos/. */

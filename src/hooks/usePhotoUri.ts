@@ -4,6 +4,8 @@ import type { DisplayPhoto, PhotoScope, Rendition } from '../types/piece';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
 
+export const PHOTOS_QUERY_KEY = ['photo'];
+
 /** The URI of `photo` in the app's file cache, downloaded when it is missing. */
 export function usePhotoUri(
   photo: DisplayPhoto | undefined,
@@ -14,7 +16,13 @@ export function usePhotoUri(
   const { files } = useServices();
   const { photoStore } = useSession();
   const { data, error, refetch } = useQuery({
-    queryKey: ['photo', scope, photo?.id, rendition, photo?.isUnsent],
+    queryKey: [
+      ...PHOTOS_QUERY_KEY,
+      scope,
+      photo?.id,
+      rendition,
+      photo?.isUnsent,
+    ],
     queryFn: photo
       ? async () =>
           files.getUri(

@@ -21,6 +21,8 @@ import { OrderDetailScreen } from '../screens/shop/OrderDetailScreen';
 import { OrdersScreen } from '../screens/shop/OrdersScreen';
 import { ShopItemScreen } from '../screens/shop/ShopItemScreen';
 import { ExportScreen } from '../screens/spreadsheets/ExportScreen';
+import { ImportMappingScreen } from '../screens/spreadsheets/ImportMappingScreen';
+import { ImportReportScreen } from '../screens/spreadsheets/ImportReportScreen';
 import { ImportScreen } from '../screens/spreadsheets/ImportScreen';
 import { renderScreenLayout, SCREEN_OPTIONS, Stack } from './Stack';
 import { Tabs } from './Tabs';
@@ -66,6 +68,8 @@ export function SignedInStack() {
       <Stack.Screen name="SellerConsole" component={SellerConsoleScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="ImportMapping" component={ImportMappingScreen} />
+      <Stack.Screen name="ImportReport" component={ImportReportScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

@@ -4,12 +4,14 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LocalFile } from '../services/types';
 import type { DisplayPhoto, PhotoScope } from './piece';
 
 export type TabParamList = {
   /** `countryKey` filters the grid; see getCountryKey. */
   Collection: { countryKey: string } | undefined;
-  Shared: undefined;
+  /** `hasLostAccess` explains why a shared collection has just closed. */
+  Shared: { hasLostAccess: boolean } | undefined;
   Shop: undefined;
   Settings: undefined;
 };
@@ -52,6 +54,8 @@ export type RootStackParamList = {
   ShopItemEditor: { itemId?: string };
   Sync: undefined;
   Import: undefined;
+  ImportMapping: { file: LocalFile };
+  ImportReport: { importId: string };
   Export: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;

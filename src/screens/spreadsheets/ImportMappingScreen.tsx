@@ -1,0 +1,3 @@
+export function ImportMappingScreen() {
+  return null;
+}

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import path from 'node:path';
 import { OUTPUT_DIRECTORY } from '../../dev/stack/paths';
@@ -40,3 +41,8 @@ export const test = base.extend<Fixtures>({
       });
     }),
 });
+
+export async function scrollBy(page: Page, distance: number) {
+  await page.mouse.move(10, page.viewportSize().height * 0.7);
+  await page.mouse.wheel(0, distance);
+}

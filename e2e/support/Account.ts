@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { seedDemoPieces } from '../../dev/demo/seedDemoData';
 import { DEMO_PHOTO_DIRECTORY } from '../../dev/stack/paths';
 import { grantSeller } from '../../dev/stack/server';
 import { getStack } from './stack';
@@ -92,6 +93,13 @@ export class Account {
     }
     form.append('file', new Blob([await readFile(photoPath)]), 'photo.jpg');
     return this.fetchJson('POST', '/photos', form);
+  }
+
+  addDemoPieces() {
+    return seedDemoPieces({
+      apiUrl: getStack().apiUrl,
+      accessToken: this.accessToken,
+    });
   }
 
   async listPieces() {

@@ -15,10 +15,17 @@ interface Props {
   /** The frame's width over its height. */
   aspectRatio?: number;
   onLoad?: () => void;
+  onError?: () => void;
 }
 
 /** A photo cut to its piece, a coin as a disc. It fills its parent's width. */
-export function PieceImage({ photo, layers, aspectRatio = 1, onLoad }: Props) {
+export function PieceImage({
+  photo,
+  layers,
+  aspectRatio = 1,
+  onLoad,
+  onError,
+}: Props) {
   const styles = useStyles();
   const shape = photo.crop?.shape === 'disc' ? styles.disc : styles.rectangle;
   return (
@@ -39,6 +46,7 @@ export function PieceImage({ photo, layers, aspectRatio = 1, onLoad }: Props) {
                 fadeDuration={0}
                 resizeMode="stretch"
                 onLoad={onLoad}
+                onError={onError}
                 style={[
                   styles.image,
                   getPhotoLayout(photo, rendition, aspectRatio).image,

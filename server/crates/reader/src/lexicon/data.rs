@@ -1,0 +1,122 @@
+//! The files under `data/`. docs/reader.md describes how to extend them.
+
+use std::collections::BTreeMap;
+use std::sync::LazyLock;
+
+use serde::Deserialize;
+
+macro_rules! load_data {
+    ($file:literal) => {
+        LazyLock::new(|| {
+            serde_json::from_str(include_str!(concat!("../../data/", $file))).expect(concat!(
+                "data/",
+                $file,
+                " matches its Rust type"
+            ))
+        })
+    };
+}
+
+/// By issuer code.
+pub static LEGENDS: LazyLock<BTreeMap<String, Legends>> = load_data!("legends.json");
+/// By issuer code.
+pub static CURRENCIES: LazyLock<BTreeMap<String, Vec<Currency>>> = load_data!("currencies.json");
+/// The value of each number word, by language code.
+pub static NUMBER_WORDS: LazyLock<BTreeMap<String, BTreeMap<String, f64>>> =
+    load_data!("numbers.json");
+pub static UNITS: LazyLock<Vec<Unit>> = load_data!("units.json");
+pub static CALENDARS: LazyLock<Vec<Calendar>> = load_data!("calendars.json");
+pub static VOCABULARY: LazyLock<BTreeMap<Topic, Vec<String>>> = load_data!("vocabulary.json");
+
+#[derive(Debug, Default, Deserialize)]
+#[serde(default, deny_unknown_fields)]
+pub struct Legends {
+    /// The issuer's name and its bank's, as inscribed.
+    pub names: Vec<String>,
+    /// Rulers, mottos and cities, which count for less than a name.
+    pub hints: Vec<String>,
+}
+
+#[derive(Debug, Default, PartialEq, Deserialize)]
+#[serde(default, deny_unknown_fields, rename_all = "camelCase")]
+pub struct Unit {
+    pub id: String,
+    /// Singular and plural display names.
+    pub en: [String; 2],
+    pub es: [String; 2],
+    /// Inscribed forms that follow a value of at most 1.
+    pub singular: Vec<String>,
+    /// Inscribed forms that follow a value above 1.
+    pub plural: Vec<String>,
+    /// Inscribed forms that follow any value.
+    pub invariant: Vec<String>,
+    /// Signs and abbreviations, which count only beside a number.
+    pub symbols: Vec<String>,
+    pub is_coin_only: bool,
+    /// The issuer to assume when the piece names none.
+    pub main_issuer: Option<String>,
+}
+
+/// A period in which an issuer used a unit.
+#[derive(Debug, Deserialize)]
+#[serde(deny_unknown_fields)]
+pub struct Currency {
+    pub unit: String,
+    pub from: i32,
+    pub to: Option<i32>,
+    /// Face values of the coins; `None` allows every usual value.
+    pub coins: Option<Vec<f64>>,
+    /// Face values of the banknotes; `None` allows every usual value.
+    pub banknotes: Option<Vec<f64>>,
+}
+
+#[derive(Debug, PartialEq, Deserialize)]
+#[serde(deny_unknown_fields, rename_all = "camelCase")]
+pub struct Calendar {
+    pub name: String,
+    pub issuers: Vec<String>,
+    /// The era name that precedes the year.
+    pub prefix: Option<String>,
+    pub from: i32,
+    pub to: i32,
+    /// In Gregorian years.
+    year_length: f64,
+    offset: f64,
+}
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Deserialize)]
+#[serde(rename_all = "lowercase")]
+pub enum Topic {
+    /// Common to many issuers. Listing CENTRAL keeps it from being read as CENT.
+    Generic,
+    Banknote,
+    Medal,
+    /// Follows a number that is not a face value, such as GRAMOS.
+    Measure,
+}
+
+impl Currency {
+    pub fn get_unit(&self) -> &'static Unit {
+        UNITS
+            .iter()
+            .find(|unit| unit.id == self.unit)
+            .expect("every unit of currencies.json is in units.json")
+    }
+
+    pub fn includes_year(&self, year: i32) -> bool {
+        year >= self.from && self.to.is_none_or(|to| year <= to)
+    }
+}
+
+impl Calendar {
+    /// Returns the Gregorian year in which most of `year` falls.
+    pub fn convert_year(&self, year: i32) -> Option<i32> {
+        (self.from..=self.to)
+            .contains(&year)
+            .then(|| (f64::from(year) * self.year_length + self.offset) as i32)
+    }
+}
+
+pub fn list_currencies(issuer_code: &str) -> &'static [Currency] {
+    CURRENCIES.get(issuer_code).map_or(&[], Vec::as_slice)
+}

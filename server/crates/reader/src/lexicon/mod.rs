@@ -1,0 +1,11 @@
+//! Everything that can be inscribed on a piece, and the search for it in the recogniser's output.
+
+mod alignment;
+pub mod data;
+pub mod numerals;
+mod phrases;
+mod scoring;
+mod trie;
+
+pub use phrases::{Meaning, Phrase, UnitForm};
+pub use scoring::find_phrases;

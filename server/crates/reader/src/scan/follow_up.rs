@@ -1,0 +1,113 @@
+//! Regions to read again, chosen from the tokens found so far. The recogniser is much more accurate
+//! on a tight crop than on a long line.
+
+use crate::lexicon::numerals::COMMON_YEARS;
+use crate::lexicon::{Meaning, UnitForm};
+use crate::region::{Baseline, Region};
+use crate::side::Token;
+
+const MAX_DATE_COUNT: usize = 2;
+const MIN_DATE_CONFIDENCE: f32 = 0.08;
+/// Larger numerals are face values.
+const MAX_DATE_HEIGHT: f32 = 0.4;
+/// Downward shift and height of each crop, in heights of the first reading.
+const LINE_CROPS: [(f32, f32); 2] = [(0.0, 0.85), (0.0, 1.25)];
+const ARC_CROPS: [(f32, f32); 3] = [(-0.18, 0.75), (0.15, 0.75), (0.0, 1.0)];
+const MIN_UNIT_CONFIDENCE: f32 = 0.25;
+/// Width and height of the windows above a unit.
+const VALUE_WINDOWS: [(f32, f32); 3] = [(0.8, 0.4), (0.9, 0.65), (1.1, 0.95)];
+/// How far the value can be from its unit along the baseline.
+const VALUE_DISTANCE: f32 = 0.6;
+const RIM_VALUE_DISTANCE: f32 = 1.3;
+
+/// Returns crops around the likeliest dates and halves of a date.
+pub fn list_date_crops(tokens: &[Token]) -> Vec<Region> {
+    let weigh_date = |token: &Token| match token.phrase.get_numeral() {
+        Some(value) if COMMON_YEARS.contains(&value) && token.region.height < MAX_DATE_HEIGHT => {
+            token.confidence
+        }
+        Some(18.0 | 19.0 | 20.0) if token.region.height < MAX_DATE_HEIGHT => token.confidence / 4.0,
+        _ => 0.0,
+    };
+    let mut crops = Vec::new();
+    for token in select_anchors(tokens, weigh_date, MIN_DATE_CONFIDENCE)
+        .into_iter()
+        .take(MAX_DATE_COUNT)
+    {
+        let end = if token.phrase.classes.len() == 2 {
+            3.0
+        } else {
+            1.0
+        };
+        let date = token.region.slice_width(0.0, end);
+        crops.extend(list_crops(date.pad_width(0.7 * date.height)));
+    }
+    crops
+}
+
+/// Returns the regions before and above the likeliest unit of a coin, where its value is.
+pub fn list_value_crops(tokens: &[Token]) -> Vec<Region> {
+    let weigh_unit = |token: &Token| {
+        let is_unit =
+            token.phrase.meanings.iter().any(
+                |meaning| matches!(meaning, Meaning::Unit(_, form) if *form != UnitForm::Symbol),
+            );
+        token.confidence * f32::from(is_unit)
+    };
+    let Some(token) = select_anchors(tokens, weigh_unit, MIN_UNIT_CONFIDENCE)
+        .first()
+        .copied()
+    else {
+        return Vec::new();
+    };
+    let unit = token.region.pad_width(token.region.height / 2.0);
+    let extend_backwards = |distance: f32| unit.slice_width(-distance / unit.width, 1.0);
+    if unit.baseline != Baseline::Straight {
+        return list_crops(extend_backwards(RIM_VALUE_DISTANCE));
+    }
+    let mut crops = vec![extend_backwards(VALUE_DISTANCE)];
+    crops.extend(VALUE_WINDOWS.map(|(width, height)| Region {
+        width,
+        height,
+        ..unit.shift_down(-0.45 * (unit.height + height))
+    }));
+    crops
+}
+
+/// Returns the tokens of at least `min_weight`, heaviest first, one for each part of the piece.
+fn select_anchors(
+    tokens: &[Token],
+    weigh_token: impl Fn(&Token) -> f32,
+    min_weight: f32,
+) -> Vec<&Token> {
+    let mut candidates: Vec<&Token> = tokens
+        .iter()
+        .filter(|token| weigh_token(token) >= min_weight)
+        .collect();
+    candidates.sort_by(|a, b| weigh_token(b).total_cmp(&weigh_token(a)));
+    let mut anchors: Vec<&Token> = Vec::new();
+    for candidate in candidates {
+        if !anchors
+            .iter()
+            .any(|anchor| anchor.overlaps_token(candidate))
+        {
+            anchors.push(candidate);
+        }
+    }
+    anchors
+}
+
+fn list_crops(region: Region) -> Vec<Region> {
+    let crops: &[(f32, f32)] = if region.baseline == Baseline::Straight {
+        &LINE_CROPS
+    } else {
+        &ARC_CROPS
+    };
+    crops
+        .iter()
+        .map(|(shift, scale)| Region {
+            height: scale * region.height,
+            ..region.shift_down(shift * region.height)
+        })
+        .collect()
+}

@@ -1,0 +1,90 @@
+//! Finds which way is up on a piece.
+
+use crate::region::{Baseline, Point, Region, measure_angle_difference};
+use crate::side::Token;
+
+const MIN_CONFIDENCE: f32 = 0.4;
+/// Straight text farther from the centre may be a fragment of the rim legend.
+const MAX_FIELD_RADIUS: f32 = 0.66;
+const MAX_TANGENT_ANGLE: f32 = 20_f32.to_radians();
+const MAX_PARALLEL_ANGLE: f32 = 15_f32.to_radians();
+// Weights are in legible symbols.
+const MIN_FIELD_WEIGHT: f32 = 1.5;
+const MIN_RIM_WEIGHT: f32 = 1.5;
+/// A date or a value on the rim is centred more often than a word is.
+const RIM_NUMERAL_FACTOR: f32 = 4.0;
+
+/// Returns the box that covers about the same area as `region` and is read at `angle`.
+pub fn align_region(region: &Region, angle: f32) -> Region {
+    let is_crosswise = (region.angle - angle).tan().abs() > 1.0;
+    let (width, height) = if is_crosswise {
+        (region.height, region.width)
+    } else {
+        (region.width, region.height)
+    };
+    Region {
+        angle,
+        width,
+        height,
+        ..*region
+    }
+}
+
+/// Whether a straight `region` follows the rim of a coin.
+pub fn is_on_rim(region: &Region) -> bool {
+    let radial_angle = region.get_down_vector().angle(&region.center);
+    region.center.norm() > MAX_FIELD_RADIUS && radial_angle.sin() < MAX_TANGENT_ANGLE.sin()
+}
+
+/// Returns the rotation of a coin from the straight lines of its field, which are horizontal.
+pub fn measure_field_rotation(tokens: &[Token]) -> Option<f32> {
+    let field_tokens = tokens
+        .iter()
+        .filter(|token| token.region.baseline == Baseline::Straight && !is_on_rim(&token.region));
+    let sum_parallel_tokens = |token: &Token| -> Point {
+        field_tokens
+            .clone()
+            .filter(|other| {
+                measure_angle_difference(token.region.angle, other.region.angle)
+                    < MAX_PARALLEL_ANGLE
+            })
+            .map(weigh_direction)
+            .sum()
+    };
+    let direction = field_tokens
+        .clone()
+        .map(sum_parallel_tokens)
+        .max_by(|a, b| a.norm().total_cmp(&b.norm()))?;
+    (direction.norm() >= MIN_FIELD_WEIGHT).then(|| direction.y.atan2(direction.x))
+}
+
+/// Returns the rotation of a coin from the mean reading direction of all its text, since a rim
+/// legend is about symmetric.
+pub fn estimate_rim_rotation(tokens: &[Token]) -> Option<f32> {
+    let direction: Point = tokens
+        .iter()
+        .map(|token| {
+            weigh_direction(token)
+                * if token.phrase.get_numeral().is_some() {
+                    RIM_NUMERAL_FACTOR
+                } else {
+                    1.0
+                }
+        })
+        .sum();
+    (direction.norm() >= MIN_RIM_WEIGHT).then(|| direction.y.atan2(direction.x))
+}
+
+/// Returns the sum of the reading directions of the symbols of `token`.
+fn weigh_direction(token: &Token) -> Point {
+    let symbol_count = token.phrase.classes.len();
+    if symbol_count == 1 || token.confidence < MIN_CONFIDENCE {
+        return Point::zeros();
+    }
+    let get_direction = |index: usize| {
+        let fraction = (index as f32 + 0.5) / symbol_count as f32;
+        let angle = token.region.slice_width(fraction, fraction).angle;
+        Point::new(angle.cos(), angle.sin())
+    };
+    (0..symbol_count).map(get_direction).sum::<Point>() * token.confidence.powi(2)
+}

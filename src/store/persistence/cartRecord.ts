@@ -1,0 +1,4 @@
+import { cartSchema } from '../../types/cart';
+import { RecordType } from './RecordType';
+
+export const cartRecord = new RecordType('cart', cartSchema);

@@ -1,10 +1,12 @@
-//! Circulation folds a banknote, wrinkles and soils its blank paper, and rounds its corners.
+//! Circulation folds a banknote, wrinkles and soils its blank paper, and wears its edges and corners.
 
-use image::{RgbImage, imageops};
+use std::ops::Range;
+
+use image::{GenericImageView, Luma, RgbImage, imageops};
 
 use super::Features;
 use super::plane::{
-    MIN_LIGHTNESS, Plane, compute_lightness, compute_logarithm, compute_yellowness, extract_plane,
+    EPSILON, MIN_LIGHTNESS, Plane, compute_lightness, compute_logarithm, extract_plane,
     split_into_bands,
 };
 use crate::locate::statistics::{compute_mean, compute_quantile};
@@ -12,120 +14,159 @@ use crate::locate::{RotatedRectangle, rectify_banknote};
 
 const BANKNOTE_WIDTH: u32 = 560;
 const MIN_HEIGHT: u32 = 100;
-const BAND_SIGMAS: [f32; 3] = [1.0, 2.0, 4.0];
+const WRINKLE_SIGMAS: [f32; 3] = [1.0, 2.0, 4.0];
 const TILE_SIZE: u32 = 14;
-/// Share of each side that is ignored, because it can show the background.
-const BORDER_SHARE: f32 = 0.04;
+/// Share of the tiles, flattest first, that counts as blank paper.
+const BLANK_SHARE: f32 = 0.125;
+/// Where the centre fold lies, as shares of the width.
+const FOLD_ZONE: Range<f32> = 0.47..0.53;
+/// Distance from the edge of the paper at which its margin is sampled, in pixels.
+const MARGIN_INSET: u32 = 3;
 
 /// Returns `None` when the banknote is too small or too dark to measure.
 pub fn measure_banknote_features(
     image: &RgbImage,
     rectangle: &RotatedRectangle,
 ) -> Option<Features> {
-    let border = 2.0 * BORDER_SHARE * rectangle.height;
-    let interior = RotatedRectangle {
-        width: rectangle.width - border,
-        height: rectangle.height - border,
-        ..*rectangle
-    };
-    let banknote = rectify_banknote(image, &interior, BANKNOTE_WIDTH);
-    let lightness = extract_plane(&banknote, compute_lightness);
-    if banknote.height() < MIN_HEIGHT
+    let lightness = extract_plane(
+        &rectify_banknote(image, rectangle, BANKNOTE_WIDTH),
+        compute_lightness,
+    );
+    if lightness.height() < MIN_HEIGHT
         || compute_quantile(&mut lightness.to_vec(), 0.5) < MIN_LIGHTNESS
     {
         return None;
     }
 
     let mut features = Features::new();
-    for (band, sigma) in split_into_bands(&lightness, &BAND_SIGMAS)
+    for (band, sigma) in split_into_bands(&lightness, &WRINKLE_SIGMAS)
         .iter()
-        .zip(BAND_SIGMAS)
+        .zip(WRINKLE_SIGMAS)
     {
-        let mut t = average_tile_amplitudes(band);
-        for q in [0.02, 0.1, 0.3, 0.8] {
-            features.insert(
-                format!("wrinkles_{sigma}px_{q}"),
-                compute_logarithm(compute_quantile(&mut t, q)),
-            );
-        }
-        let mut c: Vec<f32> = (0..band.width())
-            .map(|x| {
-                compute_quantile(
-                    &mut (0..band.height())
-                        .map(|y| band[(x, y)][0])
-                        .collect::<Vec<_>>(),
-                    0.5,
-                )
-                .abs()
-            })
-            .collect();
-        let n = c.len();
+        let roughness = average_tiles(band, |x, y| band[(x, y)][0].abs());
+        let ridges = detect_vertical_ridges(&lightness, sigma);
+        let blank_roughness = compute_quantile(&mut roughness.clone(), BLANK_SHARE / 2.0);
         features.insert(
-            format!("fold_{sigma}px"),
-            compute_logarithm(compute_quantile(&mut c[n * 46 / 100..n * 54 / 100], 1.0)),
+            format!("soiling_{sigma}px"),
+            compute_logarithm(blank_roughness),
         );
         features.insert(
-            format!("columns_{sigma}px"),
-            compute_logarithm(compute_quantile(&mut c, 0.3)),
+            format!("wrinkles_{sigma}px"),
+            measure_wrinkles(&ridges, &roughness, sigma),
         );
-        let dx = Plane::from_fn(band.width() - 1, band.height() - 1, |x, y| {
-            image::Luma([band[(x + 1, y)][0] - band[(x, y)][0]])
-        });
-        let dy = Plane::from_fn(band.width() - 1, band.height() - 1, |x, y| {
-            image::Luma([band[(x, y + 1)][0] - band[(x, y)][0]])
-        });
-        let mut p: Vec<(f32, f32)> = average_tile_amplitudes(&dx)
-            .into_iter()
-            .zip(average_tile_amplitudes(&dy))
-            .collect();
-        p.sort_by(|a, b| (a.0 + a.1).total_cmp(&(b.0 + b.1)));
-        let r: Vec<f32> = p[..p.len() / 6]
-            .iter()
-            .map(|p| compute_logarithm(p.0 * sigma) - compute_logarithm(p.1 * sigma))
-            .collect();
-        features.insert(format!("aniso_{sigma}px"), compute_mean(&r));
         features.insert(
-            format!("absaniso_{sigma}px"),
-            compute_mean(&r.iter().map(|v| v.abs()).collect::<Vec<_>>()),
+            format!("center_fold_{sigma}px"),
+            measure_center_fold(&ridges),
         );
     }
-    let l = average_tile_amplitudes(&lightness);
-    let y = average_tile_amplitudes(&extract_plane(&banknote, compute_yellowness));
-    let t = compute_quantile(&mut l.clone(), 0.85);
-    features.insert(
-        "yellowness".into(),
-        compute_mean(
-            &l.iter()
-                .zip(&y)
-                .filter(|p| *p.0 >= t)
-                .map(|p| *p.1)
-                .collect::<Vec<_>>(),
-        ),
-    );
-    let mut v = lightness.to_vec();
-    features.insert(
-        "unevenness".into(),
-        compute_logarithm(
-            0.01 + 1.0 - compute_quantile(&mut v, 0.9) / compute_quantile(&mut v, 0.99),
-        ),
-    );
+    features.insert("edge_wear".to_owned(), measure_edge_wear(&lightness));
+    features.insert("corner_wear".to_owned(), measure_corner_wear(&lightness));
     Some(features)
 }
 
-fn average_tile_amplitudes(plane: &Plane) -> Vec<f32> {
-    let mut means = Vec::new();
-    for row in 0..plane.height() / TILE_SIZE {
-        for column in 0..plane.width() / TILE_SIZE {
-            let tile = imageops::crop_imm(
-                plane,
-                column * TILE_SIZE,
-                row * TILE_SIZE,
-                TILE_SIZE,
-                TILE_SIZE,
-            )
-            .to_image();
-            means.push(tile.iter().map(|value| value.abs()).sum::<f32>() / tile.len() as f32);
+/// Returns the share of the curvature that is horizontal: near 1 on a dark vertical line, near -1
+/// on a light one, whatever its contrast.
+fn detect_vertical_ridges(lightness: &Plane, sigma: f32) -> Plane {
+    let blurred = imageops::blur(lightness, sigma);
+    let (width, height) = blurred.dimensions();
+    Plane::from_fn(width, height, |x, y| {
+        let (x, y) = (x.clamp(1, width - 2), y.clamp(1, height - 2));
+        let center = blurred[(x, y)][0];
+        let horizontal = blurred[(x - 1, y)][0] + blurred[(x + 1, y)][0] - 2.0 * center;
+        let vertical = blurred[(x, y - 1)][0] + blurred[(x, y + 1)][0] - 2.0 * center;
+        let noise = 2.0 * EPSILON * (center + EPSILON) / sigma.powi(2);
+        Luma([horizontal / (horizontal.abs() + vertical.abs() + noise)])
+    })
+}
+
+/// How far the ridges on blank paper continue vertically, as wrinkles do and noise does not.
+fn measure_wrinkles(ridges: &Plane, roughness: &[f32], sigma: f32) -> f32 {
+    let half_length = (6.0 * sigma) as u32;
+    let coherences = average_tiles(ridges, |x, y| {
+        average_column(
+            ridges,
+            x,
+            y.saturating_sub(half_length)..(y + half_length).min(ridges.height()),
+        )
+        .abs()
+    });
+    let max_roughness = compute_quantile(&mut roughness.to_vec(), BLANK_SHARE);
+    let blank_tiles = coherences
+        .into_iter()
+        .zip(roughness)
+        .filter(|&(_, &roughness)| roughness <= max_roughness);
+    compute_mean(
+        &blank_tiles
+            .map(|(coherence, _)| coherence)
+            .collect::<Vec<_>>(),
+    )
+}
+
+/// The strength of a vertical line near the centre, in the third of the height where it is weakest.
+fn measure_center_fold(ridges: &Plane) -> f32 {
+    let [start, end] =
+        [FOLD_ZONE.start, FOLD_ZONE.end].map(|share| (share * ridges.width() as f32) as u32);
+    let third_height = ridges.height() / 3;
+    let measure_third = |index: u32| {
+        let rows = index * third_height..(index + 1) * third_height;
+        (start..end)
+            .map(|x| average_column(ridges, x, rows.clone()).abs())
+            .fold(0.0, f32::max)
+    };
+    (0..3).map(measure_third).fold(1.0, f32::min)
+}
+
+/// How uneven the margin is along the two long edges.
+fn measure_edge_wear(lightness: &Plane) -> f32 {
+    let mut amplitudes = Vec::new();
+    for y in [MARGIN_INSET, lightness.height() - 1 - MARGIN_INSET] {
+        let row = lightness.view(0, y, lightness.width(), 1).to_image();
+        amplitudes.extend(
+            split_into_bands(&row, &[1.5, 10.0])[1]
+                .iter()
+                .map(|contrast| contrast.abs()),
+        );
+    }
+    compute_logarithm(compute_quantile(&mut amplitudes, 0.5))
+}
+
+/// How much the tip of each corner differs from the paper beside it. A rounded or folded corner
+/// shows the background.
+fn measure_corner_wear(lightness: &Plane) -> f32 {
+    let read_corners = |inset: u32| {
+        let (right, bottom) = (
+            lightness.width() - 1 - inset,
+            lightness.height() - 1 - inset,
+        );
+        [
+            (inset, inset),
+            (right, inset),
+            (inset, bottom),
+            (right, bottom),
+        ]
+        .map(|position| lightness[position][0])
+    };
+    let (tips, papers) = (read_corners(0), read_corners(2 * MARGIN_INSET));
+    let mean_lightness = compute_mean(lightness);
+    compute_mean(
+        &[0, 1, 2, 3].map(|corner| ((tips[corner] - papers[corner]).abs() / mean_lightness).sqrt()),
+    )
+}
+
+/// Returns the mean of `measure_pixel` over each whole tile of `plane`.
+fn average_tiles(plane: &Plane, measure_pixel: impl Fn(u32, u32) -> f32) -> Vec<f32> {
+    let (column_count, row_count) = (plane.width() / TILE_SIZE, plane.height() / TILE_SIZE);
+    let mut means = vec![0.0; (column_count * row_count) as usize];
+    for y in 0..row_count * TILE_SIZE {
+        for x in 0..column_count * TILE_SIZE {
+            let tile_index = y / TILE_SIZE * column_count + x / TILE_SIZE;
+            means[tile_index as usize] += measure_pixel(x, y) / TILE_SIZE.pow(2) as f32;
         }
     }
     means
+}
+
+fn average_column(plane: &Plane, x: u32, rows: Range<u32>) -> f32 {
+    let row_count = rows.len() as f32;
+    rows.map(|y| plane[(x, y)][0]).sum::<f32>() / row_count
 }

@@ -7,7 +7,7 @@ use image::RgbImage;
 
 use super::Features;
 use super::plane::{
-    MIN_LIGHTNESS, Plane, compute_lightness, compute_logarithm, compute_redness,
+    EPSILON, MIN_LIGHTNESS, Plane, compute_lightness, compute_logarithm, compute_redness,
     compute_yellowness, extract_plane, split_into_bands,
 };
 use crate::locate::statistics::{compute_mean, compute_quantile};
@@ -15,12 +15,14 @@ use crate::locate::{Ellipse, rectify_coin};
 
 const COIN_SIZE: u32 = 320;
 const MIN_DIAMETER: f32 = 120.0;
-const BAND_SIGMAS: [f32; 5] = [1.0, 2.0, 4.0, 8.0, 16.0];
+const RELIEF_SIGMAS: [f32; 4] = [1.0, 2.0, 4.0, 8.0];
+const COLOR_SIGMAS: [f32; 2] = [2.0, 8.0];
 
 // Zones, as shares of the radius. The face ends short of the rim to exclude the background.
 const FACE: Range<f32> = 0.0..0.93;
 const CENTER: Range<f32> = 0.0..0.62;
 const LEGEND: Range<f32> = 0.62..0.93;
+const BACKGROUND_RADIUS: f32 = 0.96;
 
 /// Returns `None` when the coin is too small or too dark to measure.
 pub fn measure_coin_features(image: &RgbImage, ellipse: &Ellipse) -> Option<Features> {
@@ -44,8 +46,10 @@ pub fn measure_coin_features(image: &RgbImage, ellipse: &Ellipse) -> Option<Feat
         let ratio = compute_quantile(&mut face_lightness, fraction) / median_lightness;
         features.insert(name.to_owned(), compute_logarithm(ratio));
     }
-    let lightness_bands = split_into_bands(&lightness, &BAND_SIGMAS);
-    for (band, sigma) in lightness_bands.iter().zip(BAND_SIGMAS) {
+    for (band, sigma) in split_into_bands(&lightness, &RELIEF_SIGMAS)
+        .iter()
+        .zip(RELIEF_SIGMAS)
+    {
         add_relief_features(
             &mut features,
             &format!("center_{sigma}px"),
@@ -57,6 +61,7 @@ pub fn measure_coin_features(image: &RgbImage, ellipse: &Ellipse) -> Option<Feat
             &collect_zone(band, LEGEND),
         );
     }
+    let lightness_bands = split_into_bands(&lightness, &COLOR_SIGMAS);
     add_color_features(
         &mut features,
         "redness",
@@ -77,9 +82,9 @@ fn add_relief_features(features: &mut Features, prefix: &str, contrasts: &[f32])
     let field = compute_logarithm(compute_quantile(&mut amplitudes, 0.25));
     let median = compute_logarithm(compute_quantile(&mut amplitudes, 0.6));
     let relief = compute_logarithm(compute_quantile(&mut amplitudes, 0.95));
-    let mut sorted = contrasts.to_vec();
-    let glints = compute_logarithm(compute_quantile(&mut sorted, 0.98).abs());
-    let recesses = compute_logarithm(compute_quantile(&mut sorted, 0.02).abs());
+    let mut signed_contrasts = contrasts.to_vec();
+    let glints = compute_logarithm(compute_quantile(&mut signed_contrasts, 0.98).abs());
+    let recesses = compute_logarithm(compute_quantile(&mut signed_contrasts, 0.02).abs());
     features.insert(format!("{prefix}_contrast"), median);
     features.insert(format!("{prefix}_field_roughness"), field - median);
     features.insert(format!("{prefix}_relief"), relief - median);
@@ -93,15 +98,13 @@ fn add_color_features(
     lightness_bands: &[Plane],
 ) {
     features.insert(name.to_owned(), median);
-    for ((band, lightness_band), sigma) in split_into_bands(&plane, &BAND_SIGMAS)
-        .iter()
-        .zip(lightness_bands)
-        .zip(BAND_SIGMAS)
-    {
+    let bands = split_into_bands(&plane, &COLOR_SIGMAS);
+    for ((band, lightness_band), sigma) in bands.iter().zip(lightness_bands).zip(COLOR_SIGMAS) {
         let (color, lightness) = (collect_zone(band, FACE), collect_zone(lightness_band, FACE));
         let deviation = compute_mean_product(&color, &color).sqrt();
         let correlation = compute_mean_product(&color, &lightness)
-            / ((deviation + 0.001) * (compute_mean_product(&lightness, &lightness).sqrt() + 0.001));
+            / ((deviation + EPSILON)
+                * (compute_mean_product(&lightness, &lightness).sqrt() + EPSILON));
         features.insert(
             format!("{name}_{sigma}px_contrast"),
             compute_logarithm(deviation),
@@ -125,7 +128,7 @@ fn extract_face(coin: &RgbImage, convert: fn([f32; 3]) -> f32) -> (Plane, f32) {
     let mut plane = extract_plane(coin, convert);
     let median = compute_quantile(&mut collect_zone(&plane, FACE), 0.5);
     for (x, y, pixel) in plane.enumerate_pixels_mut() {
-        if measure_radius(x, y) > 0.96 {
+        if measure_radius(x, y) > BACKGROUND_RADIUS {
             pixel.0 = [median];
         }
     }

@@ -15,7 +15,7 @@ use crate::locate::{Outline, RotatedRectangle};
 
 pub use banknote_features::measure_banknote_features;
 pub use coin_features::measure_coin_features;
-pub use model::{ConditionModel, Features, GRADES, Term, convert_to_condition};
+pub use model::{ConditionModel, FeatureScale, Features, GRADES, Reference};
 
 // The `condition_fit` example writes both files.
 static COIN_MODEL: LazyLock<ConditionModel> =
@@ -33,9 +33,12 @@ pub fn estimate_condition(image: &RgbImage, outline: Option<&Outline>) -> Option
             BANKNOTE_MODEL.predict_grade(&measure_banknote_features(image, rectangle)?)
         }
     };
-    Some(convert_to_condition(grade))
+    Some(GRADES[grade.round() as usize])
 }
 
 fn parse_model(json: &str) -> ConditionModel {
     serde_json::from_str(json).expect("embedded condition model must be valid JSON")
 }
+
+#[cfg(test)]
+mod tests;

@@ -3,7 +3,7 @@ use image::{ImageBuffer, Luma, RgbImage, imageops};
 /// Median lightness below which quantisation noise hides the surface.
 pub(super) const MIN_LIGHTNESS: f32 = 0.04;
 /// Keeps ratios and logarithms finite on a black or perfectly flat surface.
-const EPSILON: f32 = 0.001;
+pub(super) const EPSILON: f32 = 0.001;
 
 /// One channel of floating-point samples.
 pub(super) type Plane = ImageBuffer<Luma<f32>, Vec<f32>>;

@@ -1,8 +1,8 @@
 use exergo_photos::{Crop, CropShape};
 use image::RgbImage;
 
-use super::detection::{Detection, detect_pieces};
-use super::geometry::{Point, RotatedRectangle};
+use super::detection::{Banknote, Detection, detect_pieces};
+use super::geometry::Point;
 use super::pyramid::Pyramid;
 use super::rim_fit::Rim;
 use super::roundness::has_protruding_corners;
@@ -25,7 +25,7 @@ pub fn locate_crop(image: &RgbImage) -> Option<Crop> {
             [rim] => crop_coin(&pyramid, rim),
             _ => None,
         },
-        Detection::Banknote(rectangle) => crop_banknote(&rectangle, pyramid.size),
+        Detection::Banknote(banknote) => crop_banknote(&banknote, pyramid.size),
     }
 }
 
@@ -40,7 +40,8 @@ fn crop_coin(pyramid: &Pyramid, rim: &Rim) -> Option<Crop> {
     is_whole_disc.then(|| create_crop(CropShape::Disc, center, half_extent, pyramid.size))
 }
 
-fn crop_banknote(rectangle: &RotatedRectangle, image_size: Point) -> Option<Crop> {
+fn crop_banknote(banknote: &Banknote, image_size: Point) -> Option<Crop> {
+    let rectangle = banknote.rectangle;
     let half_extent = rectangle
         .half_extent()
         .add_scalar(BANKNOTE_MARGIN * rectangle.height);
@@ -51,7 +52,7 @@ fn crop_banknote(rectangle: &RotatedRectangle, image_size: Point) -> Option<Crop
         image_size,
     );
     let area_share = crop.width as f32 * crop.height as f32 / image_size.product();
-    (area_share <= MAX_RECTANGLE_AREA_SHARE).then_some(crop)
+    (banknote.is_isolated && area_share <= MAX_RECTANGLE_AREA_SHARE).then_some(crop)
 }
 
 fn create_crop(shape: CropShape, center: Point, half_extent: Point, image_size: Point) -> Crop {

@@ -1,24 +1,38 @@
 //! Decides between the round and the rectangular outlines of a photo. A banknote has round seals
-//! and zeros, and a coin can lie in a rectangular holder.
+//! and rectangular panels, and a coin can lie in a rectangular holder.
 
-use super::banknote::{find_banknote, has_banknote_proportions};
-use super::coin::{find_rims, measure_clutter};
-use super::edges::compute_edge_maps;
-use super::geometry::RotatedRectangle;
+use super::banknote::find_rectangle;
+use super::clutter::measure_clutter;
+use super::coin::find_rims;
+use super::edges::{EdgeMap, compute_edge_maps};
+use super::geometry::{Ellipse, Outline, Point, RotatedRectangle};
 use super::pyramid::Pyramid;
 use super::rim_fit::Rim;
+use super::statistics::{compute_mean, compute_quantile};
 
-/// Clutter up to which a round object stands alone, and is a coin wherever it lies.
-const MAX_ISOLATED_CLUTTER: f32 = 0.45;
-/// Clutter up to which a round object is a coin when it cannot be part of a banknote.
-const MAX_CLUTTER: f32 = 1.2;
-/// A round object with a smaller share of the radius of the largest coin is not a second coin.
-const MIN_RELATIVE_RADIUS: f32 = 0.4;
+/// Clutter up to which an outline is the only object in view.
+const MAX_ISOLATED_CLUTTER: f32 = 0.4;
+/// Clutter up to which a rectangle is a banknote on a patterned surface.
+const MAX_BANKNOTE_CLUTTER: f32 = 3.0;
+/// On a patterned surface a coin must span this share of the short edge of the photo.
+const MIN_CLUTTERED_COIN_SHARE: f32 = 0.15;
+/// Largest seal or portrait medallion, as a share of the short edge of its banknote.
+const MAX_SEAL_SHARE: f32 = 0.7;
+/// From this aspect ratio, just above the 4:3 of a camera, a photo can be a cropped banknote.
+const MIN_BANKNOTE_ASPECT_RATIO: f32 = 1.4;
+/// Smallest height of a printed frame, as a share of the short edge of its banknote.
+const MIN_FRAME_SHARE: f32 = 0.6;
 
 pub(super) enum Detection {
     /// At least one rim, largest first.
     Coins(Vec<Rim>),
-    Banknote(RotatedRectangle),
+    Banknote(Banknote),
+}
+
+pub(super) struct Banknote {
+    pub rectangle: RotatedRectangle,
+    /// False on a patterned surface or beside another banknote.
+    pub is_isolated: bool,
 }
 
 pub(super) fn detect_pieces(pyramid: &Pyramid) -> Option<Detection> {
@@ -26,26 +40,67 @@ pub(super) fn detect_pieces(pyramid: &Pyramid) -> Option<Detection> {
     if edge_maps.is_empty() {
         return None;
     }
-    let mut rims = find_rims(pyramid, &edge_maps);
-    let Some(&Rim {
-        ellipse: largest, ..
-    }) = rims.first()
-    else {
+    let rims = find_rims(pyramid, &edge_maps);
+    let Some(coin) = rims.first().map(|rim| rim.ellipse) else {
         return find_banknote(pyramid, &edge_maps).map(Detection::Banknote);
     };
-    rims.retain(|rim| rim.ellipse.major_radius >= MIN_RELATIVE_RADIUS * largest.major_radius);
-
-    let clutter = measure_clutter(&edge_maps, &largest);
-    if clutter <= MAX_ISOLATED_CLUTTER {
+    let coins: Vec<Outline> = rims.iter().map(|rim| Outline::Coin(rim.ellipse)).collect();
+    let is_isolated =
+        |container| measure_clutter(&edge_maps, &coins, container) <= MAX_ISOLATED_CLUTTER;
+    if is_isolated(None) {
         return Some(Detection::Coins(rims));
     }
     match find_banknote(pyramid, &edge_maps) {
-        Some(rectangle) if rectangle.height > 2.0 * largest.major_radius => {
-            Some(Detection::Banknote(rectangle))
-        }
-        _ if clutter <= MAX_CLUTTER && !has_banknote_proportions(pyramid.size) => {
-            Some(Detection::Coins(rims))
-        }
-        _ => None,
+        Some(holder) if is_isolated(Some(holder.rectangle)) => Some(Detection::Coins(rims)),
+        Some(banknote) => Some(Detection::Banknote(banknote)),
+        None => is_too_large_for_print(&coin, pyramid.size).then_some(Detection::Coins(rims)),
     }
+}
+
+fn is_too_large_for_print(coin: &Ellipse, photo_size: Point) -> bool {
+    let min_share = if has_banknote_proportions(photo_size) {
+        MAX_SEAL_SHARE
+    } else {
+        MIN_CLUTTERED_COIN_SHARE
+    };
+    2.0 * coin.minor_radius >= min_share * photo_size.min()
+}
+
+fn find_banknote(pyramid: &Pyramid, edge_maps: &[EdgeMap]) -> Option<Banknote> {
+    let rectangle = find_rectangle(&edge_maps[0])?;
+    let clutter = measure_clutter(edge_maps, &[Outline::Banknote(rectangle)], None);
+    let is_isolated = clutter <= MAX_ISOLATED_CLUTTER;
+    let is_banknote = if has_banknote_proportions(pyramid.size) {
+        is_isolated && !is_printed_frame(pyramid, &rectangle)
+    } else {
+        clutter <= MAX_BANKNOTE_CLUTTER
+    };
+    is_banknote.then_some(Banknote {
+        rectangle,
+        is_isolated,
+    })
+}
+
+/// Whether `rectangle` is the printed frame of a banknote that fills the photo: it spans most of
+/// the photo, and the paper margin around it is lighter than the print.
+fn is_printed_frame(pyramid: &Pyramid, rectangle: &RotatedRectangle) -> bool {
+    if rectangle.height < MIN_FRAME_SHARE * pyramid.size.min() {
+        return false;
+    }
+    let level = pyramid.select_level(rectangle.height / 40.0);
+    let (mut inside, mut outside) = (Vec::new(), Vec::new());
+    for (x, y, pixel) in level.image.enumerate_pixels() {
+        let point = Point::new(x as f32 + 0.5, y as f32 + 0.5) * level.pixel_size;
+        let lightnesses = if rectangle.measure_distance(point) < 0.0 {
+            &mut inside
+        } else {
+            &mut outside
+        };
+        lightnesses.push(compute_mean(&pixel.0.map(f32::from)));
+    }
+    compute_quantile(&mut outside, 0.5) > compute_mean(&inside)
+}
+
+fn has_banknote_proportions(photo_size: Point) -> bool {
+    photo_size.max() >= MIN_BANKNOTE_ASPECT_RATIO * photo_size.min()
 }

@@ -48,22 +48,30 @@ pub(super) struct EdgeMap {
     /// The median gradient magnitude, which is that of the background in most photos.
     pub texture_magnitude: f32,
     pub edge_pixels: Vec<EdgePixel>,
+    colors: Vec<Vector3<f32>>,
     gradients: Vec<Gradient>,
 }
 
 impl EdgeMap {
     fn from_level(level: &Level) -> Self {
-        let gradients = compute_gradients(level);
+        let (width, height) = (level.image.width() as usize, level.image.height() as usize);
+        let colors: Vec<_> = level
+            .image
+            .pixels()
+            .map(|pixel| convert_to_opponent(pixel.0.map(f32::from).into()))
+            .collect();
+        let gradients = compute_gradients(&colors, width, height);
         let mut magnitudes: Vec<f32> = gradients
             .iter()
             .map(|gradient| gradient.magnitude)
             .collect();
         let mut map = Self {
-            width: level.image.width() as usize,
-            height: level.image.height() as usize,
+            width,
+            height,
             pixel_size: level.pixel_size,
             texture_magnitude: compute_quantile(&mut magnitudes, 0.5),
             edge_pixels: Vec::new(),
+            colors,
             gradients,
         };
         map.edge_pixels = map.find_edge_pixels();
@@ -83,15 +91,15 @@ impl EdgeMap {
             .map_or_else(Gradient::default, |index| self.gradients[index])
     }
 
-    /// Returns the magnitudes of the pixels whose centre, in photo pixels, passes `is_selected`.
-    pub fn collect_magnitudes(&self, is_selected: impl Fn(Point) -> bool) -> Vec<f32> {
-        self.iter_gradients()
-            .filter(|(position, _)| is_selected(position * self.pixel_size))
-            .map(|(_, gradient)| gradient.magnitude)
-            .collect()
+    /// Returns the colour difference between two positions, or 0 when one is outside the map.
+    pub fn measure_contrast(&self, first: Point, second: Point) -> f32 {
+        let indices = self.get_index(first).zip(self.get_index(second));
+        indices.map_or(0.0, |(first, second)| {
+            (self.colors[first] - self.colors[second]).norm()
+        })
     }
 
-    fn iter_gradients(&self) -> impl Iterator<Item = (Point, &Gradient)> {
+    pub fn iter_gradients(&self) -> impl Iterator<Item = (Point, &Gradient)> {
         self.gradients
             .chunks_exact(self.width)
             .enumerate()
@@ -131,22 +139,8 @@ pub(super) fn compute_edge_maps(pyramid: &Pyramid) -> Vec<EdgeMap> {
         .collect()
 }
 
-/// Returns the coarsest map whose pixels are no larger than `max_pixel_size`, or the finest.
-pub(super) fn select_edge_map(edge_maps: &[EdgeMap], max_pixel_size: f32) -> &EdgeMap {
-    edge_maps
-        .iter()
-        .rfind(|map| map.pixel_size <= max_pixel_size)
-        .unwrap_or(&edge_maps[0])
-}
-
 /// Sobel derivatives of each channel, combined through the colour structure tensor.
-fn compute_gradients(level: &Level) -> Vec<Gradient> {
-    let (width, height) = (level.image.width() as usize, level.image.height() as usize);
-    let colors: Vec<Vector3<f32>> = level
-        .image
-        .pixels()
-        .map(|pixel| convert_to_opponent(pixel.0.map(f32::from).into()))
-        .collect();
+fn compute_gradients(colors: &[Vector3<f32>], width: usize, height: usize) -> Vec<Gradient> {
     let mut gradients = vec![Gradient::default(); colors.len()];
     for y in 1..height - 1 {
         let [above, row, below] = [y - 1, y, y + 1].map(|y| &colors[y * width..][..width]);

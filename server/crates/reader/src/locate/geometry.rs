@@ -6,6 +6,29 @@ use nalgebra::{Matrix2, Rotation2, Vector2};
 
 pub(super) type Point = Vector2<f32>;
 
+/// The outer edge of a piece, in pixels of its photo.
+#[derive(Clone, Copy, Debug, PartialEq)]
+pub enum Outline {
+    Coin(Ellipse),
+    Banknote(RotatedRectangle),
+}
+
+impl Outline {
+    pub(super) fn short_side(&self) -> f32 {
+        match self {
+            Self::Coin(ellipse) => 2.0 * ellipse.minor_radius,
+            Self::Banknote(rectangle) => rectangle.height,
+        }
+    }
+
+    pub(super) fn measure_distance(&self, point: Point) -> f32 {
+        match self {
+            Self::Coin(ellipse) => ellipse.measure_distance(point),
+            Self::Banknote(rectangle) => rectangle.measure_distance(point),
+        }
+    }
+}
+
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub struct Ellipse {
     pub center_x: f32,
@@ -57,9 +80,11 @@ impl Ellipse {
         Point::new(shape.row(0).norm(), shape.row(1).norm())
     }
 
-    pub(super) fn contains(&self, point: Point) -> bool {
+    /// Approximate distance from the ellipse to `point`; negative inside.
+    pub(super) fn measure_distance(&self, point: Point) -> f32 {
         let local = Rotation2::new(-self.angle) * (point - self.center());
-        (local.x / self.major_radius).hypot(local.y / self.minor_radius) <= 1.0
+        Point::new(local.x * self.minor_radius / self.major_radius, local.y).norm()
+            - self.minor_radius
     }
 }
 

@@ -10,19 +10,17 @@ use super::geometry::Ellipse;
 const RADII: [f32; 5] = [6.0, 6.9, 7.9, 9.1, 10.4];
 /// Minimum sum of vote weights per pixel of circumference.
 const MIN_VOTE_RATIO: f32 = 0.15;
-const MAX_CIRCLE_COUNT: usize = 10;
+const MAX_CIRCLE_COUNT: usize = 8;
 /// Circles whose centres and radii differ by less than this share of the radius are duplicates.
 const DUPLICATE_DISTANCE: f32 = 0.25;
 
 /// Returns approximate circles in photo pixels, most voted first.
-pub(super) fn propose_circles(edge_maps: &[EdgeMap]) -> Vec<Ellipse> {
+pub(super) fn propose_circles(edge_maps: &[EdgeMap], min_radius: f32) -> Vec<Ellipse> {
     let mut peaks: Vec<(f32, Ellipse)> = edge_maps
         .iter()
-        .flat_map(|map| {
-            RADII
-                .iter()
-                .flat_map(|&radius| find_vote_peaks(map, radius))
-        })
+        .flat_map(|map| RADII.map(|radius| (map, radius)))
+        .filter(|(map, radius)| radius * map.pixel_size >= min_radius)
+        .flat_map(|(map, radius)| find_vote_peaks(map, radius))
         .collect();
     peaks.sort_by(|first, second| second.0.total_cmp(&first.0));
 

@@ -13,10 +13,16 @@ const OFFSET_BIN_SIZE: f32 = 2.0;
 /// An edge pixel votes for this many angle bins on each side of its own.
 const ANGLE_BIN_SPREAD: usize = 4;
 const MIN_VOTE_WEIGHT: f32 = 6.0;
-const MAX_LINE_COUNT: usize = 40;
+const MAX_LINE_COUNT: usize = 44;
+/// Keeps wood grain from using up `MAX_LINE_COUNT`.
+const MAX_PARALLEL_LINE_COUNT: usize = 14;
 /// Cosine of the largest angle between a line and an edge that belongs to it.
 const MIN_ALIGNMENT: f32 = 0.95;
 const INLIER_DISTANCE: f32 = 1.6;
+/// An edge with the same colour at this distance on both sides is a thin line.
+const STEP_DISTANCE: f32 = 4.0;
+/// A thin line is more often a joint between tiles than the shadow of white paper on a white table.
+const THIN_LINE_SUPPORT: f32 = 0.6;
 
 /// The points whose projection on `normal` is `offset`.
 pub(super) struct Line {
@@ -82,7 +88,7 @@ pub(super) fn propose_lines(map: &EdgeMap) -> Vec<Line> {
 
     let mut lines = Vec::new();
     while lines.len() < MAX_LINE_COUNT
-        && let Some((normal, offset)) = accumulator.find_peak()
+        && let Some((normal, offset)) = accumulator.take_peak()
     {
         let is_inlier = |pixel: &mut &EdgePixel| {
             (pixel.position.dot(&normal) - offset).abs() <= INLIER_DISTANCE
@@ -102,6 +108,7 @@ struct Accumulator {
     max_offset: f32,
     offset_bin_count: usize,
     votes: Vec<f32>,
+    peak_angle_bins: Vec<usize>,
 }
 
 impl Accumulator {
@@ -113,6 +120,7 @@ impl Accumulator {
             max_offset,
             offset_bin_count,
             votes: vec![0.0; ANGLE_BIN_COUNT * offset_bin_count],
+            peak_angle_bins: Vec::new(),
         }
     }
 
@@ -128,31 +136,56 @@ impl Accumulator {
         }
     }
 
-    /// Returns the normal and offset of the most voted line.
-    fn find_peak(&self) -> Option<(Point, f32)> {
-        let (index, _) = (self.votes.iter().enumerate())
-            .filter(|&(_, &weight)| weight >= MIN_VOTE_WEIGHT)
-            .max_by(|first, second| first.1.total_cmp(second.1))?;
-        let offset_bin = (index % self.offset_bin_count) as f32;
-        let offset = (offset_bin + 0.5) * OFFSET_BIN_SIZE - self.max_offset;
-        Some((self.normals[index / self.offset_bin_count], offset))
+    /// Returns the normal and offset of the most voted line in a direction that is not exhausted.
+    fn take_peak(&mut self) -> Option<(Point, f32)> {
+        let (weight, angle_bin, row) = (self.votes.chunks_exact(self.offset_bin_count).enumerate())
+            .filter(|&(angle_bin, _)| {
+                self.count_parallel_peaks(angle_bin) < MAX_PARALLEL_LINE_COUNT
+            })
+            .map(|(angle_bin, row)| (row.iter().copied().fold(0.0, f32::max), angle_bin, row))
+            .filter(|&(weight, ..)| weight >= MIN_VOTE_WEIGHT)
+            .max_by(|first, second| first.0.total_cmp(&second.0))?;
+        let offset_bin = row.iter().position(|&value| value == weight)?;
+        self.peak_angle_bins.push(angle_bin);
+        Some((
+            self.normals[angle_bin],
+            (offset_bin as f32 + 0.5) * OFFSET_BIN_SIZE - self.max_offset,
+        ))
+    }
+
+    fn count_parallel_peaks(&self, angle_bin: usize) -> usize {
+        let distances = self
+            .peak_angle_bins
+            .iter()
+            .map(|peak_bin| peak_bin.abs_diff(angle_bin));
+        distances
+            .filter(|&distance| distance.min(ANGLE_BIN_COUNT - distance) <= 2 * ANGLE_BIN_SPREAD)
+            .count()
     }
 }
 
 fn accumulate_support(map: &EdgeMap, normal: Point, offset: f32) -> Vec<f32> {
     let min_magnitude = MIN_EDGE_MAGNITUDE.max(map.texture_magnitude);
-    let is_on_edge = |point: Point| {
-        [0.0, -1.0, 1.0].iter().any(|&distance| {
-            let gradient = map.get_gradient(point + normal * distance);
-            gradient.magnitude >= min_magnitude
-                && gradient.normal.dot(&normal).abs() >= MIN_ALIGNMENT
-        })
+    let measure_point_support = |point: Point| {
+        let gradients =
+            [0.0, -1.0, 1.0].map(|distance| map.get_gradient(point + normal * distance));
+        let magnitude = (gradients.iter())
+            .filter(|gradient| gradient.normal.dot(&normal).abs() >= MIN_ALIGNMENT)
+            .fold(0.0, |magnitude, gradient| gradient.magnitude.max(magnitude));
+        let step = normal * STEP_DISTANCE;
+        if magnitude < min_magnitude {
+            0.0
+        } else if map.measure_contrast(point - step, point + step) < magnitude {
+            THIN_LINE_SUPPORT
+        } else {
+            1.0
+        }
     };
     let half_length = measure_diagonal(map) as i32;
     (-half_length..=half_length)
         .scan(0.0, |count, projection| {
             let point = normal * offset + rotate_quarter_turn(normal) * projection as f32;
-            *count += f32::from(is_on_edge(point));
+            *count += measure_point_support(point);
             Some(*count)
         })
         .collect()

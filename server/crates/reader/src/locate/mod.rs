@@ -1,6 +1,7 @@
 //! Finds the coin or banknote in a photo from its edges, and straightens it.
 
 mod banknote;
+mod clutter;
 mod coin;
 mod crop;
 mod detection;
@@ -18,24 +19,17 @@ pub(crate) mod statistics;
 use image::RgbImage;
 
 pub use crop::locate_crop;
-pub use geometry::{Ellipse, RotatedRectangle};
+pub use geometry::{Ellipse, Outline, RotatedRectangle};
 pub use rectify::{rectify_banknote, rectify_coin};
 
 use detection::{Detection, detect_pieces};
 use pyramid::Pyramid;
 
-/// The outer edge of a piece, in pixels of its photo.
-#[derive(Clone, Copy, Debug, PartialEq)]
-pub enum Outline {
-    Coin(Ellipse),
-    Banknote(RotatedRectangle),
-}
-
 /// Returns the outline of the largest piece. There is none for a banknote that fills the photo.
 pub fn locate_piece(image: &RgbImage) -> Option<Outline> {
     match detect_pieces(&Pyramid::new(image))? {
         Detection::Coins(rims) => rims.first().map(|rim| Outline::Coin(rim.ellipse)),
-        Detection::Banknote(rectangle) => Some(Outline::Banknote(rectangle)),
+        Detection::Banknote(banknote) => Some(Outline::Banknote(banknote.rectangle)),
     }
 }
 
@@ -46,3 +40,6 @@ pub fn locate_coins(image: &RgbImage) -> Vec<Ellipse> {
         _ => Vec::new(),
     }
 }
+
+#[cfg(test)]
+pub(crate) mod tests;

@@ -52,28 +52,31 @@ impl<'a> Pyramid<'a> {
 }
 
 /// Interpolates bilinearly. A `point` outside the image takes the nearest border colour.
+#[inline]
 pub(super) fn sample_color(image: &RgbImage, point: Point) -> Vector3<f32> {
-    let (last_x, last_y) = (image.width() - 1, image.height() - 1);
-    let x = (point.x - 0.5).clamp(0.0, last_x as f32);
-    let y = (point.y - 0.5).clamp(0.0, last_y as f32);
-    let (left, top) = (x as u32, y as u32);
-    let (right, bottom) = ((left + 1).min(last_x), (top + 1).min(last_y));
-    let read_pixel = |x, y| image.get_pixel(x, y).0.map(f32::from);
-    let upper = blend_colors(
-        read_pixel(left, top),
-        read_pixel(right, top),
-        x - left as f32,
-    );
-    let lower = blend_colors(
-        read_pixel(left, bottom),
-        read_pixel(right, bottom),
-        x - left as f32,
-    );
-    blend_colors(upper, lower, y - top as f32).into()
+    let (left, right, right_weight) = find_neighbors(point.x, image.width());
+    let (top, bottom, bottom_weight) = find_neighbors(point.y, image.height());
+    let (pixels, _) = image.as_chunks::<3>();
+    let interpolate_row = |y: usize| {
+        let read_pixel = |x: usize| {
+            let [red, green, blue] = pixels[y * image.width() as usize + x];
+            Vector3::new(f32::from(red), f32::from(green), f32::from(blue))
+        };
+        read_pixel(left) * (1.0 - right_weight) + read_pixel(right) * right_weight
+    };
+    interpolate_row(top) * (1.0 - bottom_weight) + interpolate_row(bottom) * bottom_weight
 }
 
-fn blend_colors(start: [f32; 3], end: [f32; 3], weight: f32) -> [f32; 3] {
-    [0, 1, 2].map(|channel| start[channel] + (end[channel] - start[channel]) * weight)
+/// Returns the pixel indices on both sides of `coordinate`, and the weight of the second.
+fn find_neighbors(coordinate: f32, pixel_count: u32) -> (usize, usize, f32) {
+    let position = (coordinate - 0.5).max(0.0);
+    let first = (position as u32).min(pixel_count - 1);
+    let second = (first + 1).min(pixel_count - 1);
+    (
+        first as usize,
+        second as usize,
+        (position - first as f32).min(1.0),
+    )
 }
 
 /// Averages each 2x2 block. An odd last row or column is dropped.

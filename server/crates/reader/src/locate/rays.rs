@@ -65,15 +65,12 @@ fn find_edges(
     radii: Range<f32>,
     step: f32,
 ) -> Vec<RayEdge> {
-    // The derivative and the peak search each consume one sample at both ends.
-    let sample_count = ((radii.end - radii.start) / step) as usize + 5;
+    // The derivative consumes 3 samples at both ends, and the peak search 1.
+    let sample_count = ((radii.end - radii.start) / step) as usize + 9;
     let colors: Vec<_> = (0..sample_count)
-        .map(|index| sample(direction * (radii.start + (index as f32 - 2.0) * step)))
+        .map(|index| sample(direction * (radii.start + (index as f32 - 4.0) * step)))
         .collect();
-    let magnitudes: Vec<f32> = colors
-        .windows(3)
-        .map(|colors| (colors[2] - colors[0]).norm() / 2.0)
-        .collect();
+    let magnitudes: Vec<f32> = colors.array_windows().map(measure_sharp_gradient).collect();
     let max_magnitude = magnitudes.iter().copied().fold(0.0, f32::max);
     let min_magnitude = MIN_EDGE_MAGNITUDE.max(MIN_RELATIVE_MAGNITUDE * max_magnitude);
     let tangent_step = rotate_quarter_turn(direction) * step;
@@ -94,6 +91,14 @@ fn find_edges(
     }
     edges.sort_by(|first, second| second.magnitude.total_cmp(&first.magnitude));
     edges
+}
+
+/// The gradient at the middle sample, less the part that a wider baseline also sees. The penumbra
+/// of a shadow is a ramp and cancels out, while the rim is a step and remains.
+fn measure_sharp_gradient(colors: &[Vector3<f32>; 7]) -> f32 {
+    let narrow = (colors[4] - colors[2]) / 2.0;
+    let wide = (colors[6] - colors[0]) / 6.0;
+    narrow.norm().min(1.5 * (narrow - wide).norm())
 }
 
 /// Returns the multiple of `vector` at which a ray from `origin` leaves an image of `size`.

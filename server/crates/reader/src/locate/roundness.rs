@@ -1,72 +1,99 @@
-//! Detects polygonal and scalloped coins. Their corners protrude from the fitted ellipse at regular
-//! angles, so the colour on a ring just outside it is periodic.
+//! Detects polygonal and scalloped coins: the radius of their silhouette is periodic in the angle.
 
 use std::f32::consts::TAU;
-use std::ops::RangeInclusive;
-
-use nalgebra::{Matrix3x2, Vector3};
+use std::ops::{Range, RangeInclusive};
 
 use super::edges::convert_to_opponent;
-use super::geometry::{Ellipse, create_unit_vector};
+use super::geometry::{Ellipse, Point, create_unit_vector};
 use super::pyramid::{Pyramid, sample_color};
+use super::statistics::compute_quantile;
 
 const CORNER_COUNTS: RangeInclusive<u32> = 4..=16;
-/// Relative radii of the sampled rings.
-const RING_RADII: [f32; 6] = [1.01, 1.02, 1.035, 1.06, 1.1, 1.15];
-const RING_SAMPLE_COUNT: usize = 180;
-/// Share of the colour variance on a ring that one corner count must explain.
-const MIN_PERIODIC_SHARE: f32 = 0.25;
-/// Standard deviation of the periodic component, in 8-bit levels, below which it is texture.
-const MIN_PERIODIC_DEVIATION: f32 = 6.0;
+const RAY_COUNT: usize = 180;
+const ANGLE_STEP: f32 = TAU / RAY_COUNT as f32;
+/// Relative radii that are searched for the silhouette.
+const SILHOUETTE_RADII: Range<f32> = 0.92..1.2;
+const RADIUS_STEP: f32 = 0.008;
+/// The silhouette is the outermost edge with this share of the strongest gradient on its ray.
+const MIN_RELATIVE_MAGNITUDE: f32 = 0.5;
+const MEDIAN_FILTER_LENGTH: usize = 5;
+/// Amplitude of the radius, as a share of it. A dodecagon has 0.014.
+const MIN_AMPLITUDE: f32 = 0.005;
+/// A shadow or a tight crop also gives 4 lobes, but shallow ones.
+const MIN_SQUARE_AMPLITUDE: f32 = 0.03;
+/// How many times the amplitude of one corner count must exceed the noise.
+const MIN_PROMINENCE: f32 = 4.0;
 
 pub(super) fn has_protruding_corners(pyramid: &Pyramid, ellipse: &Ellipse) -> bool {
-    RING_RADII
-        .iter()
-        .any(|&radius| is_periodic(&sample_ring(pyramid, ellipse, radius)))
+    let radii = trace_silhouette(pyramid, ellipse);
+    let amplitudes: Vec<f32> = CORNER_COUNTS
+        .map(|count| measure_amplitude(&radii, count))
+        .collect();
+    // The amplitudes of an irregular silhouette are inversely proportional to the frequency.
+    let mut slopes: Vec<f32> = CORNER_COUNTS
+        .zip(&amplitudes)
+        .map(|(count, amplitude)| count as f32 * amplitude)
+        .collect();
+    let noise_slope = compute_quantile(&mut slopes, 0.5);
+    CORNER_COUNTS
+        .zip(amplitudes)
+        .any(|(corner_count, amplitude)| {
+            let noise_amplitude = noise_slope / corner_count as f32;
+            let min_amplitude = if corner_count == 4 {
+                MIN_SQUARE_AMPLITUDE
+            } else {
+                MIN_AMPLITUDE
+            };
+            amplitude >= min_amplitude.max(MIN_PROMINENCE * noise_amplitude)
+        })
 }
 
-/// Returns the angle and colour of each ring point that is inside the photo.
-fn sample_ring(pyramid: &Pyramid, ellipse: &Ellipse, radius: f32) -> Vec<(f32, Vector3<f32>)> {
-    let level = pyramid.select_level(ellipse.minor_radius / 64.0);
-    let shape = ellipse.shape() * radius;
-    (0..RING_SAMPLE_COUNT)
-        .filter_map(|index| {
-            let angle = TAU * index as f32 / RING_SAMPLE_COUNT as f32;
-            let point = ellipse.center() + shape * create_unit_vector(angle);
-            let is_inside = point.min() >= 0.0 && (pyramid.size - point).min() >= 0.0;
-            let color = sample_color(&level.image, point / level.pixel_size);
-            is_inside.then_some((angle, convert_to_opponent(color)))
-        })
+/// Returns the relative radius of the silhouette on each ray.
+fn trace_silhouette(pyramid: &Pyramid, ellipse: &Ellipse) -> Vec<f32> {
+    let radii: Vec<f32> = (0..RAY_COUNT + MEDIAN_FILTER_LENGTH - 1)
+        .map(|index| find_outermost_edge(pyramid, ellipse, index as f32 * ANGLE_STEP))
+        .collect();
+    radii
+        .windows(MEDIAN_FILTER_LENGTH)
+        .map(|window| compute_quantile(&mut window.to_vec(), 0.5))
         .collect()
 }
 
-fn is_periodic(ring: &[(f32, Vector3<f32>)]) -> bool {
-    if ring.len() < RING_SAMPLE_COUNT * 3 / 4 {
-        return false;
+fn find_outermost_edge(pyramid: &Pyramid, ellipse: &Ellipse, angle: f32) -> f32 {
+    let level = pyramid.select_level(2.0 * RADIUS_STEP * ellipse.minor_radius);
+    let ray = ellipse.shape() * create_unit_vector(angle);
+    let rim_point = ellipse.center() + ray;
+    if rim_point.min() < 0.0 || (pyramid.size - rim_point).min() < 0.0 {
+        return 1.0;
     }
-    let sample_count = ring.len() as f32;
-    let mean = ring.iter().map(|(_, color)| color).sum::<Vector3<f32>>() / sample_count;
-    let measure_harmonic_variance = |frequency: u32| {
-        let coefficients: Matrix3x2<f32> = ring
+    let get_radius = |index: usize| SILHOUETTE_RADII.start + index as f32 * RADIUS_STEP;
+    let colors: Vec<_> = (0..)
+        .map(get_radius)
+        .take_while(|radius| SILHOUETTE_RADII.contains(radius))
+        .map(|radius| {
+            sample_color(
+                &level.image,
+                (ellipse.center() + ray * radius) / level.pixel_size,
+            )
+        })
+        .map(convert_to_opponent)
+        .collect();
+    let magnitudes: Vec<f32> = colors
+        .array_windows()
+        .map(|[inner, _, outer]| (outer - inner).norm())
+        .collect();
+    let min_magnitude = MIN_RELATIVE_MAGNITUDE * magnitudes.iter().copied().fold(0.0, f32::max);
+    get_radius(
+        1 + magnitudes
             .iter()
-            .map(|(angle, color)| {
-                (color - mean) * create_unit_vector(frequency as f32 * angle).transpose()
-            })
-            .sum();
-        2.0 * (coefficients / sample_count).norm_squared()
-    };
-    let total_variance = ring
-        .iter()
-        .map(|(_, color)| (color - mean).norm_squared())
-        .sum::<f32>()
-        / sample_count;
-    // The lowest frequencies are the shadow and the lighting.
-    let shading_variance: f32 = (1..*CORNER_COUNTS.start())
-        .map(measure_harmonic_variance)
-        .sum();
-    let periodic_variance = CORNER_COUNTS
-        .map(measure_harmonic_variance)
-        .fold(0.0, f32::max);
-    periodic_variance >= MIN_PERIODIC_DEVIATION.powi(2)
-        && periodic_variance >= MIN_PERIODIC_SHARE * (total_variance - shading_variance)
+            .rposition(|&magnitude| magnitude >= min_magnitude)
+            .unwrap_or(0),
+    )
+}
+
+fn measure_amplitude(radii: &[f32], frequency: u32) -> f32 {
+    let terms = (0..).zip(radii).map(|(index, &radius)| {
+        radius * create_unit_vector((index * frequency) as f32 * ANGLE_STEP)
+    });
+    2.0 * terms.sum::<Point>().norm() / radii.len() as f32
 }

@@ -3,6 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
+import { useSharedAccess } from '../hooks/useSharedAccess';
 import { CollectionScreen } from '../screens/collection/CollectionScreen';
 import { FocusedStatusBar } from '../screens/common/FocusedStatusBar';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -19,6 +20,8 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function Tabs({ navigation }: StackScreenProps<'Tabs'>) {
+  useSharedAccess(navigation);
+
   const hasRestoredDraft = useAppSelector(
     state => state.collection.restoredDraft !== null,
   );

@@ -32,7 +32,7 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
   );
 
   return {
-    keychain: createKeychain(Keychain, createAsyncStorage('installation')),
+    keychain: createKeychain(Keychain),
     storage: createAsyncStorage('exergo'),
     files,
     imagePicker: createImagePicker(ImagePicker, permissions),

@@ -1,6 +1,6 @@
 import type * as ReactNativeKeychain from 'react-native-keychain';
 
-import type { Keychain, KeyValueStorage } from '../types';
+import type { Keychain } from '../types';
 
 export type KeychainLibrary = Pick<
   typeof ReactNativeKeychain,
@@ -13,33 +13,21 @@ export type KeychainLibrary = Pick<
 
 const SERVICE = 'com.exergo.app.session';
 const USERNAME = 'session';
-const INSTALL_MARKER_KEY = 'hasWrittenSecret';
 
-/**
- * iOS keeps keychain items after an uninstall but erases `installStorage`, so a
- * secret without the marker belongs to an earlier installation.
- */
-export function createKeychain(
-  library: KeychainLibrary,
-  installStorage: Pick<KeyValueStorage, 'getMany' | 'setMany'>,
-): Keychain {
-  async function removeSecret() {
-    await library.resetGenericPassword({ service: SERVICE });
-  }
-
+export function createKeychain(library: KeychainLibrary): Keychain {
   return {
-    removeSecret,
-
     async readSecret() {
-      const entries = await installStorage.getMany([INSTALL_MARKER_KEY]);
-      if (!entries[INSTALL_MARKER_KEY]) {
-        await removeSecret();
+      try {
+        const credentials = await library.getGenericPassword({
+          service: SERVICE,
+        });
+        return credentials ? credentials.password : null;
+      } catch (error) {
+        // An item that the Android keystore cannot decrypt would fail every
+        // launch. Signing in again replaces it.
+        console.warn('getGenericPassword failed.', error);
         return null;
       }
-      const credentials = await library.getGenericPassword({
-        service: SERVICE,
-      });
-      return credentials ? credentials.password : null;
     },
 
     async writeSecret(secret) {
@@ -54,7 +42,10 @@ export function createKeychain(
           `The keychain did not store the secret of service ${SERVICE}.`,
         );
       }
-      await installStorage.setMany({ [INSTALL_MARKER_KEY]: 'true' });
+    },
+
+    async removeSecret() {
+      await library.resetGenericPassword({ service: SERVICE });
     },
   };
 }

@@ -47,7 +47,7 @@ export type RootStackParamList = {
   ShopItem: { itemId: string };
   Cart: undefined;
   Checkout: undefined;
-  OrderConfirmation: { orderIds: string[] };
+  OrderConfirmation: { orderIds: string[]; hasEarlierContact: boolean };
   Orders: undefined;
   OrderDetail: { orderId: string };
   SellerConsole: undefined;

@@ -8,6 +8,7 @@ import {
 } from '../../types/sync';
 import { profilePatchSchema } from '../slices/sessionSlice';
 import { settingsSchema } from '../slices/settingsSlice';
+import { cartRecord } from './cartRecord';
 import { RecordType } from './RecordType';
 
 /** The namespace of the records that belong to no user. */
@@ -41,6 +42,7 @@ export const pieceRecord = new RecordType(
 
 /** What the server does not have, and a forced sign-out therefore keeps. */
 export const UNSENT_RECORD_TYPES = [
+  cartRecord,
   draftRecord,
   queueEntryRecord,
   rejectionRecord,

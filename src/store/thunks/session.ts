@@ -24,6 +24,7 @@ import {
 } from '../slices/sessionSlice';
 import { settingsChanged } from '../slices/settingsSlice';
 import type { AppThunk } from '../types';
+import { loadCart } from './cart';
 
 function loadUserData(user: User): AppThunk {
   return async (dispatch, _getState, { storage }) => {
@@ -32,6 +33,7 @@ function loadUserData(user: User): AppThunk {
       user.id,
     );
     await dispatch(loadInitialCollection(user.id));
+    await dispatch(loadCart(user.id));
     dispatch(unsentProfileChanged(unsentProfile ?? {}));
     dispatch(userReceived(user));
   };

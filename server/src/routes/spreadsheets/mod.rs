@@ -1,0 +1,9 @@
+//! Spreadsheet imports and exports.
+
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::state::AppState;
+
+pub fn router() -> OpenApiRouter<AppState> {
+    OpenApiRouter::default()
+}

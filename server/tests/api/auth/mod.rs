@@ -1,0 +1,4 @@
+mod login;
+mod password_reset;
+mod sessions;
+mod signup;

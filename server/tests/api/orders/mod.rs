@@ -1,0 +1,5 @@
+mod checkout;
+mod lists;
+mod mail;
+mod refusals;
+mod status;

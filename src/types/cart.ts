@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { zShopItem } from './api';
 
 export const MAX_CART_LINE_COUNT = 50;

@@ -1,6 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { v4 as createUuid } from 'uuid';
-
 import { ApiError, isRejection } from '../../services/api/errors';
 import { createOrders } from '../../services/api/orders';
 import type { CheckoutLine, Order } from '../../types/api';

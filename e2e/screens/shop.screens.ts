@@ -1,0 +1,282 @@
+import type { Page } from '@playwright/test';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { SHOP_ITEMS } from '../../dev/demo/data/shopItems';
+import { DEMO_PHOTO_DIRECTORY } from '../../dev/stack/paths';
+import { type Account, PHOTOS } from '../support/Account';
+import {
+  choosePhotos,
+  failRequests,
+  getButton,
+  getField,
+  getText,
+  holdRequests,
+  openTab,
+  pressButton,
+  signIn,
+} from '../support/actions';
+import {
+  addShopItem,
+  createSeller,
+  submitOrder,
+  updateShopItem,
+} from '../support/shop';
+import { scrollBy, test } from './fixtures';
+
+const CATALOG_URL = /\/shop\/items\?/;
+const COIN = 'coin-argentina-8-reales-1813';
+const CONTACT = {
+  contactEmail: 'andres.molina@example.com',
+  contactPhone: '+34 600 123 456',
+  message: 'Could you send it by registered post to Cádiz?',
+};
+
+async function addDemoItem(seller: Account, name: string, fields = {}) {
+  const item = await addShopItem(seller, { ...SHOP_ITEMS[name], ...fields });
+  for (const fileName of readdirSync(DEMO_PHOTO_DIRECTORY)) {
+    if (fileName.startsWith(name)) {
+      await seller.uploadPhoto(
+        { shopItemId: item.id },
+        path.join(DEMO_PHOTO_DIRECTORY, fileName),
+      );
+    }
+  }
+  return item;
+}
+
+/** Hides the items of other tests and projects, which share the database. */
+function limitCatalog(page: Page, seller: Account) {
+  return page.route(CATALOG_URL, async route => {
+    const { search } = new URL(route.request().url());
+    const json = await seller.fetchJson(
+      'GET',
+      `/seller/items${search}&status=active`,
+    );
+    await route.fulfill({ json });
+  });
+}
+
+function pressText(page: Page, text: string) {
+  return getText(page, text).last().click();
+}
+
+/** One order in each status, the submitted one last. */
+async function addOrders(buyer: Account, seller: Account) {
+  const coin = await addDemoItem(seller, COIN);
+  const album = await addDemoItem(seller, 'material-album');
+  const banknote = await addDemoItem(seller, 'banknote-peru-10-soles-1968');
+  const penny = await addDemoItem(seller, 'coin-uk-1-penny-1891', { stock: 2 });
+  for (const [status, item] of Object.entries({
+    cancelled: album,
+    completed: penny,
+    contacted: banknote,
+  })) {
+    const { id } = await submitOrder(buyer, [item]);
+    await seller.fetchJson('PATCH', `/orders/${id}`, { status });
+  }
+  return submitOrder(buyer, [coin, album], CONTACT);
+}
+
+test('catalog', async ({ page, account, t, captureScreen }) => {
+  const seller = await createSeller();
+  await limitCatalog(page, seller);
+  await signIn(page, account);
+  await openTab(page, t('common.tabs.Shop'));
+  await captureScreen('shop-empty');
+
+  for (const name of Object.keys(SHOP_ITEMS).reverse()) {
+    await addDemoItem(seller, name, name.includes('penny') ? { stock: 0 } : {});
+  }
+  const title = 'Catálogo general de la moneda española, tomo IV: los Borbones';
+  const book = await addShopItem(seller, {
+    category: 'publication',
+    title,
+    price: '1234567.89',
+  });
+  await captureScreen('shop-coins');
+  await scrollBy(page, 260);
+  await captureScreen('shop-scrolled');
+  await pressButton(page, t('shop.sortBy'));
+  await captureScreen('shop-sort');
+  await pressButton(page, t('common.close'));
+
+  await pressText(page, SHOP_ITEMS[COIN].title);
+  await captureScreen('shop-item');
+  await pressButton(page, t('shop.item.addToCart'));
+  await scrollBy(page, 2000);
+  await captureScreen('shop-item-data');
+  await pressButton(page, t('common.back'));
+
+  for (const category of ['banknote', 'material', 'publication'] as const) {
+    await openTab(page, t(`shop.tabs.${category}`));
+    await captureScreen(`shop-${category}s`);
+  }
+  await pressText(page, title);
+  await updateShopItem(seller, book, { stock: 0 });
+  await captureScreen('shop-item-sold-out');
+  await updateShopItem(seller, book, { status: 'archived' });
+  await captureScreen('shop-item-removed');
+  await pressButton(page, t('shop.browse'));
+
+  await page
+    .getByPlaceholder(t('shop.searchPlaceholders.publication'))
+    .fill('denario');
+  await getText(page, t('common.noResultsTitle')).waitFor();
+  await captureScreen('shop-no-results');
+});
+
+test('catalog requests', async ({
+  page,
+  context,
+  account,
+  t,
+  captureScreen,
+}) => {
+  await signIn(page, account);
+  const releaseRequests = await holdRequests(page, CATALOG_URL);
+  await openTab(page, t('common.tabs.Shop'));
+  await captureScreen('shop-loading');
+  releaseRequests();
+  await failRequests(page, CATALOG_URL);
+  await openTab(page, t('shop.tabs.banknote'));
+  await captureScreen('shop-error');
+  await context.setOffline(true);
+  await captureScreen('shop-offline');
+});
+
+test('cart and checkout', async ({
+  page,
+  context,
+  account,
+  t,
+  captureScreen,
+}) => {
+  const seller = await createSeller();
+  const supplier = await createSeller({ displayName: 'Collector Supplies' });
+  const coin = await addDemoItem(seller, COIN);
+  const penny = await addDemoItem(seller, 'coin-uk-1-penny-1891');
+  const album = await addDemoItem(supplier, 'material-album', {
+    currency: 'USD',
+  });
+  await limitCatalog(page, seller);
+  await signIn(page, account);
+  await openTab(page, t('common.tabs.Shop'));
+  await pressButton(page, t('shop.cart.title'));
+  await captureScreen('cart-empty');
+  await pressButton(page, t('shop.browse'));
+
+  for (const { title } of [coin, penny]) {
+    await pressText(page, title);
+    await pressButton(page, t('shop.item.addToCart'));
+    await pressButton(page, t('common.back'));
+  }
+  await limitCatalog(page, supplier);
+  await openTab(page, t('shop.tabs.material'));
+  await pressText(page, album.title);
+  await pressButton(page, t('shop.item.addToCart'));
+  await pressButton(page, t('shop.item.addAnother'));
+  await captureScreen('shop-item-in-cart');
+  await pressButton(page, t('shop.item.viewCart', { quantity: 2 }));
+  await captureScreen('cart');
+
+  await updateShopItem(seller, coin, { price: '920.00' });
+  await updateShopItem(seller, penny, { stock: 0 });
+  await captureScreen('cart-conflicts');
+  await pressButton(page, t('shop.conflicts.accept'));
+  await pressButton(page, t('shop.conflicts.remove'));
+
+  await pressButton(page, t('shop.cart.submit'));
+  await captureScreen('checkout');
+  await scrollBy(page, 2000);
+  await captureScreen('checkout-summary');
+  await updateShopItem(supplier, album, { stock: 1 });
+  await captureScreen('checkout-conflict');
+  await pressButton(page, t('shop.conflicts.keepStock', { stock: 1 }));
+  await getField(page, t('common.email')).fill('lucia@');
+  await pressButton(page, t('shop.checkout.send'));
+  await captureScreen('checkout-invalid');
+
+  await getField(page, t('common.email')).fill(account.email);
+  await context.setOffline(true);
+  await pressButton(page, t('shop.checkout.send'));
+  await captureScreen('checkout-unconfirmed');
+  await pressButton(page, t('common.back'));
+  await captureScreen('cart-unconfirmed');
+  await context.setOffline(false);
+  await pressButton(page, t('shop.cart.submit'));
+  await pressButton(page, t('shop.checkout.sendAgain'));
+  await getButton(page, t('shop.browse')).waitFor();
+  await captureScreen('checkout-confirmation');
+});
+
+test('my orders', async ({ page, account, t, captureScreen }) => {
+  await signIn(page, account);
+  await openTab(page, t('common.tabs.Shop'));
+  const releaseRequests = await holdRequests(page, /\/orders$/);
+  await pressButton(page, t('shop.orders.title'));
+  await captureScreen('orders-loading');
+  releaseRequests();
+  await captureScreen('orders-empty');
+
+  const { number } = await addOrders(account, await createSeller());
+  await captureScreen('orders');
+  await pressText(page, t('shop.orders.number', { number }));
+  await captureScreen('order');
+  await pressButton(page, t('shop.orders.actions.cancelled'));
+  await captureScreen('order-cancel');
+  await pressButton(page, t('shop.orders.confirm.cancelled.action'));
+  await getText(
+    page,
+    t('shop.orders.statuses.cancelled'),
+  ).scrollIntoViewIfNeeded();
+  await captureScreen('order-cancelled');
+});
+
+test('seller console', async ({ page, locale, account, t, captureScreen }) => {
+  const seller = await createSeller({ language: locale.slice(0, 2) });
+  await signIn(page, seller);
+  await openTab(page, t('common.tabs.Shop'));
+  await pressButton(page, t('seller.title'));
+  await captureScreen('seller-items-empty');
+  await openTab(page, t('seller.orders.title'));
+  await captureScreen('seller-orders-empty');
+
+  const { number } = await addOrders(account, seller);
+  await captureScreen('seller-orders');
+  await pressText(page, t('shop.orders.number', { number }));
+  await captureScreen('seller-order');
+  await pressButton(page, t('shop.orders.actions.contacted'));
+  await getText(page, t('shop.orders.explanations.seller.contacted')).waitFor();
+  await pressButton(page, t('shop.orders.actions.completed'));
+  await captureScreen('seller-order-complete');
+  await pressButton(page, t('common.notNow'));
+  await pressButton(page, t('common.back'));
+
+  await openTab(page, t('seller.items.title'));
+  await captureScreen('seller-items');
+  await pressButton(page, t('seller.items.menu', { title: 'Victorian penny' }));
+  await captureScreen('seller-item-menu');
+  await pressButton(page, t('common.edit'));
+  await captureScreen('seller-editor');
+  await scrollBy(page, 2000);
+  await captureScreen('seller-editor-details');
+  await pressButton(page, t('common.cancel'));
+
+  await pressButton(page, t('seller.editor.newTitle'));
+  await pressButton(page, t('seller.editor.publish'));
+  await captureScreen('seller-editor-invalid');
+  await getField(page, t('piece.fields.title')).fill('5 pesetas, 1975');
+  await getField(page, t('seller.fields.price')).fill('4');
+  await pressButton(page, t('photos.gallery'));
+  await choosePhotos(page, [PHOTOS.coinObverse, PHOTOS.coinReverse]);
+  await getButton(
+    page,
+    t('photos.position', { position: 2, total: 2 }),
+  ).waitFor();
+  await failRequests(page, /\/photos$/);
+  await pressButton(page, t('seller.editor.publish'));
+  await captureScreen('seller-editor-upload-failed');
+  await holdRequests(page, /\/photos$/);
+  await pressButton(page, t('seller.editor.publish'));
+  await captureScreen('seller-editor-uploading');
+});

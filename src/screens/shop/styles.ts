@@ -1,0 +1,38 @@
+import { createStyles, radius, spacing } from '../../styles';
+
+export const useStyles = createStyles(colors => ({
+  fill: { flex: 1 },
+  list: {
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xs,
+  },
+  listRow: { paddingBottom: spacing.sm },
+  listState: { paddingTop: '8%' },
+  listFooter: { paddingVertical: spacing.sm },
+  pinnedBar: {
+    backgroundColor: colors.background,
+    paddingTop: spacing.xxs,
+    position: 'absolute',
+    width: '100%',
+  },
+  searchRow: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.xs,
+    paddingBottom: spacing.xs,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.sm,
+  },
+  stretchedCell: { flexGrow: 1 },
+  photo: { alignItems: 'center', justifyContent: 'center' },
+  thumbnail: {
+    backgroundColor: colors.surfaceMuted,
+    borderRadius: radius.button,
+    padding: spacing.xxs,
+  },
+  line: { gap: spacing.xs, paddingVertical: spacing.sm },
+  lineSummary: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
+  amounts: { alignItems: 'flex-end' },
+  form: { gap: spacing.md },
+}));

@@ -25,10 +25,6 @@ use contact_sheet::{draw_tile, get_center_and_shape, save_contact_sheet};
 use scene::{SURFACES, Scene, compose_scene};
 
 const CUTOUT_SIZE: u32 = 1000;
-/// Largest error of a correct outline, as a share of the radius of a coin.
-const MAX_COIN_ERROR: f32 = 0.03;
-/// The same, as a share of half the width of a banknote. A rectangle cannot follow its skew.
-const MAX_BANKNOTE_ERROR: f32 = 0.2;
 
 #[derive(Deserialize)]
 struct Label {
@@ -41,8 +37,8 @@ struct Label {
 struct Trial {
     outline: Option<Outline>,
     is_cropped: bool,
-    /// Only known for a composed scene.
-    is_correct: Option<bool>,
+    /// The result of `measure_error`, for an outline in a composed scene.
+    error: Option<f32>,
     crop_milliseconds: f32,
     tile: RgbImage,
 }
@@ -71,7 +67,7 @@ fn main() -> Result<()> {
             groups
                 .entry(format!("{}-composed", label.piece_type))
                 .or_default()
-                .push(run_scene_trial(&scene, &label.piece_type));
+                .push(run_scene_trial(&scene));
         }
         groups.entry(label.piece_type).or_default().push(trial);
     }
@@ -97,24 +93,16 @@ fn run_trial(image: &RgbImage) -> Trial {
     Trial {
         outline,
         is_cropped,
-        is_correct: None,
+        error: None,
         crop_milliseconds,
         tile,
     }
 }
 
-fn run_scene_trial(scene: &Scene, piece_type: &str) -> Trial {
+fn run_scene_trial(scene: &Scene) -> Trial {
     let trial = run_trial(&scene.image);
-    let is_correct = trial.outline.is_some_and(|outline| match outline {
-        Outline::Coin(_) => {
-            piece_type == "coin" && measure_error(scene, &outline) <= MAX_COIN_ERROR
-        }
-        Outline::Banknote(_) => {
-            piece_type == "banknote" && measure_error(scene, &outline) <= MAX_BANKNOTE_ERROR
-        }
-    });
     Trial {
-        is_correct: Some(is_correct),
+        error: trial.outline.map(|outline| measure_error(scene, &outline)),
         ..trial
     }
 }
@@ -162,12 +150,12 @@ fn print_counts(name: &str, trials: &[Trial]) {
         count_trials(|trial| trial.is_cropped),
         durations[durations.len() / 2],
     );
-    if trials[0].is_correct.is_some() {
-        print!(
-            "   correct {:3}   cropped but incorrect {:3}",
-            count_trials(|trial| trial.is_correct == Some(true)),
-            count_trials(|trial| trial.is_correct == Some(false) && trial.is_cropped),
-        );
+    let mut errors: Vec<f32> = trials.iter().filter_map(|trial| trial.error).collect();
+    errors.sort_by(f32::total_cmp);
+    if !errors.is_empty() {
+        let [median, p90, max] =
+            [50, 90, 100].map(|percentile| 100.0 * errors[(errors.len() - 1) * percentile / 100]);
+        print!("   outline error: median {median:.1}%, p90 {p90:.1}%, max {max:.1}%");
     }
     println!();
 }

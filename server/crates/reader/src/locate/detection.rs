@@ -5,7 +5,7 @@ use super::banknote::find_rectangle;
 use super::clutter::measure_clutter;
 use super::coin::find_rims;
 use super::edges::{EdgeMap, compute_edge_maps};
-use super::geometry::{Ellipse, Outline, Point, RotatedRectangle};
+use super::geometry::{Outline, Point, RotatedRectangle};
 use super::pyramid::Pyramid;
 use super::rim_fit::Rim;
 use super::statistics::{compute_mean, compute_quantile};
@@ -16,6 +16,7 @@ const MAX_ISOLATED_CLUTTER: f32 = 0.4;
 const MAX_BANKNOTE_CLUTTER: f32 = 3.0;
 /// On a patterned surface a coin must span this share of the short edge of the photo.
 const MIN_CLUTTERED_COIN_SHARE: f32 = 0.15;
+const MIN_CLUTTERED_COIN_SUPPORT: f32 = 0.75;
 /// Largest seal or portrait medallion, as a share of the short edge of its banknote.
 const MAX_SEAL_SHARE: f32 = 0.7;
 /// From this aspect ratio, just above the 4:3 of a camera, a photo can be a cropped banknote.
@@ -41,7 +42,7 @@ pub(super) fn detect_pieces(pyramid: &Pyramid) -> Option<Detection> {
         return None;
     }
     let rims = find_rims(pyramid, &edge_maps);
-    let Some(coin) = rims.first().map(|rim| rim.ellipse) else {
+    let Some(coin) = rims.first().copied() else {
         return find_banknote(pyramid, &edge_maps).map(Detection::Banknote);
     };
     let coins: Vec<Outline> = rims.iter().map(|rim| Outline::Coin(rim.ellipse)).collect();
@@ -53,17 +54,18 @@ pub(super) fn detect_pieces(pyramid: &Pyramid) -> Option<Detection> {
     match find_banknote(pyramid, &edge_maps) {
         Some(holder) if is_isolated(Some(holder.rectangle)) => Some(Detection::Coins(rims)),
         Some(banknote) => Some(Detection::Banknote(banknote)),
-        None => is_too_large_for_print(&coin, pyramid.size).then_some(Detection::Coins(rims)),
+        None => is_coin_despite_clutter(&coin, pyramid.size).then_some(Detection::Coins(rims)),
     }
 }
 
-fn is_too_large_for_print(coin: &Ellipse, photo_size: Point) -> bool {
+fn is_coin_despite_clutter(coin: &Rim, photo_size: Point) -> bool {
     let min_share = if has_banknote_proportions(photo_size) {
         MAX_SEAL_SHARE
     } else {
         MIN_CLUTTERED_COIN_SHARE
     };
-    2.0 * coin.minor_radius >= min_share * photo_size.min()
+    coin.support >= MIN_CLUTTERED_COIN_SUPPORT
+        && 2.0 * coin.ellipse.minor_radius >= min_share * photo_size.min()
 }
 
 fn find_banknote(pyramid: &Pyramid, edge_maps: &[EdgeMap]) -> Option<Banknote> {

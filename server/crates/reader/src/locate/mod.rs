@@ -9,6 +9,7 @@ mod edges;
 mod geometry;
 mod hough_circles;
 mod hough_lines;
+mod nested_rims;
 mod pyramid;
 mod rays;
 mod rectify;

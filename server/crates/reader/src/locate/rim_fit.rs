@@ -12,6 +12,8 @@ use super::geometry::{Ellipse, Point};
 use super::pyramid::Pyramid;
 use super::rays::{RAY_COUNT, Ray, RayEdge, cast_rays};
 
+/// Background texture rarely reaches this support.
+pub(super) const CERTAIN_SUPPORT: f32 = 0.85;
 /// An edge within this many sampling steps of a contour supports it.
 const INLIER_STEP_COUNT: f32 = 1.3;
 /// A sampling step is never shorter than this many photo pixels.

@@ -89,6 +89,16 @@ fn holed_coin_is_outlined_at_its_rim() {
 }
 
 #[test]
+fn scalloped_coin_is_a_coin() {
+    let mut image = create_surface(800, 600, NAVY);
+    draw_shaped_coin(&mut image, &COIN, |angle| {
+        0.84 + 0.04 * (12.0 * angle).cos()
+    });
+
+    assert_eq!(locate_coins(&image).len(), 1);
+}
+
+#[test]
 fn coin_on_a_card_is_a_coin() {
     let mut image = create_surface(800, 600, NAVY);
     draw_card(

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import type { z } from 'zod';
+import type { ErrorCode } from '../../types/api';
 import type {
   DeviceServices,
   FileSystem,
@@ -26,7 +27,12 @@ export interface UploadRequest<Body> {
   idleTimeoutMs?: number;
 }
 
-const DOWNLOAD_ERROR_CODES = { 401: 'unauthorized', 404: 'not_found' } as const;
+/** A download reports only its status, not the error body. */
+const DOWNLOAD_ERROR_CODES: Record<number, ErrorCode> = {
+  401: 'unauthorized',
+  404: 'not_found',
+  500: 'internal_error',
+};
 
 export class ApiClient {
   readonly tokens: TokenManager;
@@ -102,11 +108,9 @@ export class ApiClient {
           throw new ConnectionError(`${url}: ${error.message}`);
         });
       const message = `${url}: the download ended with status ${status}`;
-      if (status === 401 || status === 404) {
-        throw new ApiError(status, {
-          code: DOWNLOAD_ERROR_CODES[status],
-          message,
-        });
+      const code = DOWNLOAD_ERROR_CODES[status];
+      if (code) {
+        throw new ApiError(status, { code, message });
       }
       if (status !== 200) {
         throw new ConnectionError(message);

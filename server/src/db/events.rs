@@ -1,9 +1,12 @@
 //! Live events over LISTEN/NOTIFY. A notification is delivered when its transaction commits.
 
+use std::time::Duration;
+
 use anyhow::Context;
 use sqlx::postgres::{PgListener, PgPoolOptions};
 use sqlx::types::Json;
-use sqlx::{PgConnection, query, query_scalar};
+use sqlx::{Executor, PgConnection, query, query_scalar};
+use tokio::time::timeout;
 use uuid::Uuid;
 
 use super::{ACQUIRE_TIMEOUT, Database};
@@ -11,6 +14,8 @@ use crate::models::event::{Audience, Notification, ServerEvent, Signal};
 use crate::models::piece_edit::Visibility;
 
 const CHANNEL: &str = "exergo_events";
+/// How long the listener may receive nothing before it checks its connection.
+const PROBE_INTERVAL: Duration = Duration::from_secs(30);
 
 pub async fn publish(
     connection: &mut PgConnection,
@@ -128,11 +133,13 @@ impl NotificationListener {
 
     /// After an error, notifications may have been missed and the listener must be replaced.
     pub async fn receive(&mut self) -> anyhow::Result<Notification> {
-        let notification = self
-            .0
-            .try_recv()
-            .await?
-            .context("the connection was closed")?;
-        Ok(serde_json::from_str(notification.payload())?)
+        loop {
+            if let Ok(result) = timeout(PROBE_INTERVAL, self.0.try_recv()).await {
+                let notification = result?.context("the connection was closed")?;
+                return Ok(serde_json::from_str(notification.payload())?);
+            }
+            // After a failover or a NAT timeout the connection is silent, not closed.
+            timeout(ACQUIRE_TIMEOUT, self.0.execute("SELECT")).await??;
+        }
     }
 }

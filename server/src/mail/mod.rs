@@ -70,3 +70,23 @@ impl Mailer for SmtpMailer {
         })
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn line_breaks_cannot_start_a_header() {
+        let mailer = SmtpMailer::new(None, "Exergo <exergo@example.com>").unwrap();
+        let mail = Mail {
+            to: "seller@example.com".to_owned(),
+            reply_to: None,
+            subject: "Ana\r\nBcc: third@example.com".to_owned(),
+            body: "Bcc: third@example.com".to_owned(),
+        };
+
+        let headers = mailer.build_message(mail).unwrap().headers().to_string();
+
+        assert!(!headers.contains("\nBcc:"), "{headers}");
+    }
+}

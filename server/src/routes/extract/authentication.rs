@@ -1,6 +1,8 @@
-use axum::extract::FromRequestParts;
+use axum::RequestExt;
+use axum::extract::{FromRequest, FromRequestParts, Request};
 use axum::http::header::AUTHORIZATION;
 use axum::http::request::Parts;
+use futures_util::StreamExt;
 
 use crate::db;
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -10,6 +12,11 @@ use crate::state::AppState;
 
 /// As a handler argument it requires a valid token of a user with the seller role.
 pub struct Seller(pub AuthenticatedUser);
+
+/// The user and the body of a request that carries files. When the token is refused, the body is
+/// still read and discarded: a phone that is still sending would otherwise see a network error
+/// instead of the 401, and never refresh its token.
+pub struct AuthenticatedUpload<Body>(pub AuthenticatedUser, pub Body);
 
 impl FromRequestParts<AppState> for AuthenticatedUser {
     type Rejection = ApiError;
@@ -49,6 +56,24 @@ impl FromRequestParts<AppState> for Seller {
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
         Self::try_from(AuthenticatedUser::from_request_parts(parts, state).await?)
+    }
+}
+
+impl<Body> FromRequest<AppState> for AuthenticatedUpload<Body>
+where
+    Body: FromRequest<AppState, Rejection = ApiError>,
+{
+    type Rejection = ApiError;
+
+    async fn from_request(mut request: Request, state: &AppState) -> ApiResult<Self> {
+        match request.extract_parts_with_state(state).await {
+            Ok(user) => Ok(Self(user, Body::from_request(request, state).await?)),
+            Err(error) => {
+                let mut chunks = request.into_limited_body().into_data_stream();
+                while let Some(Ok(_)) = chunks.next().await {}
+                Err(error)
+            }
+        }
     }
 }
 

@@ -4,7 +4,7 @@ mod authentication;
 mod client_address;
 mod multipart;
 
-pub use authentication::Seller;
+pub use authentication::{AuthenticatedUpload, Seller};
 use axum::extract::rejection::{JsonRejection, PathRejection, QueryRejection};
 use axum::extract::{FromRequest, FromRequestParts};
 use axum::http::StatusCode;

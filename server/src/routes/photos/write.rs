@@ -10,7 +10,7 @@ use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::models::photo::{MAX_PHOTO_COUNT, Photo, PhotoParent, StoredImage};
 use crate::models::piece_edit::Visibility;
 use crate::models::session::AuthenticatedUser;
-use crate::routes::extract::{Created, Path, PhotoForm, Seller};
+use crate::routes::extract::{AuthenticatedUpload, Created, Path, PhotoForm, Seller};
 use crate::routes::guards::begin_write;
 use crate::routes::openapi::BinaryFile;
 use crate::routes::pieces::load_piece;
@@ -73,8 +73,7 @@ enum Admission {
 )]
 pub async fn upload_photo(
     State(state): State<AppState>,
-    user: AuthenticatedUser,
-    form: PhotoForm,
+    AuthenticatedUpload(user, form): AuthenticatedUpload<PhotoForm>,
 ) -> ApiResult<Created<Photo>> {
     let request = UploadPhotoRequest::try_from(form)?;
     let Some(parent) = PhotoParent::from_ids(request.piece_id, request.shop_item_id) else {

@@ -6,9 +6,8 @@ use utoipa::ToSchema;
 
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::models::piece::Suggestion;
-use crate::models::session::AuthenticatedUser;
 use crate::reader::MAX_PHOTOS_PER_ANALYSIS;
-use crate::routes::extract::{Json, PhotoForm};
+use crate::routes::extract::{AuthenticatedUpload, Json, PhotoForm};
 use crate::routes::openapi::BinaryFile;
 use crate::state::AppState;
 
@@ -48,8 +47,7 @@ impl TryFrom<PhotoForm> for AnalyzePieceRequest {
 )]
 pub async fn analyze_piece(
     State(state): State<AppState>,
-    user: AuthenticatedUser,
-    form: PhotoForm,
+    AuthenticatedUpload(user, form): AuthenticatedUpload<PhotoForm>,
 ) -> ApiResult<Json<Suggestion>> {
     let request = AnalyzePieceRequest::try_from(form)?;
     let language = request.language.unwrap_or(user.language);

@@ -1,3 +1,4 @@
 mod positions;
 mod renditions;
+mod transport;
 mod upload;

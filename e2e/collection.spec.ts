@@ -1,0 +1,124 @@
+import { PHOTOS } from './support/Account';
+import {
+  choosePhotos,
+  failRequests,
+  getButton,
+  getField,
+  getText,
+  holdRequests,
+  pressButton,
+  signIn,
+} from './support/actions';
+import { expect, test } from './support/fixtures';
+
+async function addFirstPhoto(page, photoPath) {
+  await pressButton(page, 'New piece');
+  await pressButton(page, 'Gallery');
+  await choosePhotos(page, [photoPath]);
+}
+
+test('a new account shows "No pieces yet" and totals of zero', async ({
+  page,
+  account,
+}) => {
+  await signIn(page, account);
+
+  await expect(getText(page, 'No pieces yet')).toBeVisible();
+  await expect(page.getByLabel('Invested: €0', { exact: true })).toBeVisible();
+  await expect(
+    page.getByLabel('Selling value: €0', { exact: true }),
+  ).toBeVisible();
+});
+
+test('the reader fills the fields of a banknote, and they stay editable', async ({
+  page,
+  account,
+}) => {
+  await signIn(page, account);
+  const releaseAnalysis = await holdRequests(page, '**/pieces/analyze');
+
+  await addFirstPhoto(page, PHOTOS.banknote);
+  await expect(getText(page, 'Reading the photo…')).toBeVisible();
+  releaseAnalysis();
+
+  await expect(getField(page, 'Denomination')).toHaveValue('100 pesetas');
+  await expect(getButton(page, 'Country')).toHaveText('Spain');
+  await expect(getField(page, 'Year')).toHaveValue('1965');
+  await expect(getText(page, /^Estimate: /)).toBeVisible();
+  await getField(page, 'Year').fill('1970');
+  await pressButton(page, 'Save');
+  await expect
+    .poll(() => account.listPieces())
+    .toMatchObject([
+      {
+        type: 'banknote',
+        denomination: '100 pesetas',
+        countryCode: 'ES',
+        year: 1970,
+        aiStatus: 'done',
+        photos: [{}],
+      },
+    ]);
+});
+
+test('a piece is saved by hand when the reader is down', async ({
+  page,
+  account,
+}) => {
+  await signIn(page, account);
+  await failRequests(page, '**/pieces/analyze');
+
+  await addFirstPhoto(page, PHOTOS.banknote);
+
+  await expect(
+    getText(page, "Couldn't read the image — fill in manually"),
+  ).toBeVisible();
+  await expect(getField(page, 'Denomination')).toHaveValue('');
+  await getField(page, 'Denomination').fill('20 duros');
+  await pressButton(page, 'Save');
+  await expect
+    .poll(() => account.listPieces())
+    .toMatchObject([{ denomination: '20 duros' }]);
+});
+
+test('prices paid of 10 and 15 EUR give an invested total of 25 EUR', async ({
+  page,
+  account,
+}) => {
+  await account.addPiece({ pricePaid: '10' });
+  await account.addPiece({ pricePaid: '15' });
+
+  await signIn(page, account);
+
+  await expect(page.getByLabel('Invested: €25', { exact: true })).toBeVisible();
+});
+
+test('a batch of photos is read in the background and accepted', async ({
+  page,
+  account,
+}) => {
+  await signIn(page, account);
+  await pressButton(page, 'New piece');
+  await pressButton(page, 'More actions');
+  await pressButton(page, /Add many photos/);
+
+  await pressButton(page, 'Choose photos');
+  await choosePhotos(page, [PHOTOS.banknote, PHOTOS.mexicanCoin]);
+  await expect(getText(page, '2 of 2 photos processed')).toBeVisible();
+  await pressButton(page, 'Accept all');
+  await pressButton(page, 'Back');
+
+  await expect(getButton(page, '100 pesetas, Spain, 1965')).toBeVisible();
+  await expect(getButton(page, /Mexico/)).toBeVisible();
+});
+
+test('the grid mounts a bounded number of tiles', async ({ page, account }) => {
+  for (let index = 0; index < 200; index += 1) {
+    await account.addPiece();
+  }
+
+  await signIn(page, account);
+
+  await expect(page.getByTestId('piece-tile').first()).toBeVisible();
+  expect(await page.getByTestId('piece-tile').count()).toBeLessThan(50);
+});

@@ -1,0 +1,79 @@
+import { PHOTOS } from '../support/Account';
+import {
+  failRequests,
+  getButton,
+  getField,
+  getText,
+  openTab,
+  pressButton,
+  signIn,
+} from '../support/actions';
+import { scrollBy, test } from './fixtures';
+
+test('settings', async ({ page, account, t, captureScreen }) => {
+  await account.addPiece();
+  await signIn(page, account);
+  await openTab(page, t('common.tabs.Settings'));
+  await captureScreen('settings');
+
+  const sheetLabels = {
+    language: t('settings.language'),
+    appearance: t('settings.appearance'),
+    watermark: t('settings.watermarkText.title'),
+    name: t('settings.displayName.title'),
+    'sign-out': t('settings.signOut'),
+  };
+  for (const [name, label] of Object.entries(sheetLabels)) {
+    await pressButton(page, new RegExp(`^${label}`));
+    await captureScreen(`settings-sheet-${name}`);
+    await pressButton(page, t('common.close'));
+  }
+  await scrollBy(page, 2000);
+  await captureScreen('settings-end');
+
+  await pressButton(page, t('auth.changePassword'));
+  await captureScreen('settings-password');
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('settings.deletion.title'));
+  await captureScreen('settings-deletion');
+  await failRequests(page, '**/api/account');
+  await page.getByRole('textbox').fill(t('settings.deletion.word'));
+  await pressButton(page, t('settings.deletion.confirm'));
+  await captureScreen('settings-deletion-error');
+});
+
+test('sync', async ({ page, context, account, t, captureScreen }) => {
+  const piece = await account.addPiece(
+    { denomination: '1 peso', countryCode: 'MX' },
+    [PHOTOS.mexicanCoin],
+  );
+  await signIn(page, account);
+  await getButton(page, /^1 peso/)
+    .locator('img')
+    .waitFor({ state: 'attached' });
+  await context.setOffline(true);
+  await pressButton(page, /^1 peso/);
+  await pressButton(page, t('common.edit'));
+  await getField(page, t('piece.fields.year')).fill('1962');
+  await pressButton(page, t('common.save'));
+  await captureScreen('sync-detail-pending');
+  await pressButton(page, t('common.back'));
+  await page.getByRole('status').waitFor({ state: 'hidden' });
+  await captureScreen('sync-collection-offline');
+  await openTab(page, t('common.tabs.Settings'));
+  await pressButton(page, new RegExp(`^${t('sync.title')}`));
+  await captureScreen('sync-waiting');
+
+  await account.fetchJson('DELETE', `/pieces/${piece.id}`);
+  await context.setOffline(false);
+  await getText(page, t('errors.piece_deleted')).waitFor();
+  await captureScreen('sync-rejected');
+  await pressButton(page, t('common.back'));
+  await openTab(page, t('common.tabs.Collection'));
+  await captureScreen('sync-collection-rejected');
+  await pressButton(page, t('common.review'));
+  await pressButton(page, t('common.discard'));
+  await captureScreen('sync-discard');
+  await pressButton(page, t('sync.discardChange'));
+  await captureScreen('sync-up-to-date');
+});

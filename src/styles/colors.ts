@@ -32,7 +32,7 @@ const lightColors = {
   border: '#E5E5EA',
   borderStrong: '#B9BCC4',
   skeleton: '#E6E9EC',
-  backdrop: 'rgba(37, 34, 51, 0.6)',
+  backdrop: 'rgba(27, 22, 48, 0.7)',
   toast: '#3A3747',
   positive: '#087A4B',
   danger: '#C62F35',

@@ -13,6 +13,22 @@ export function getCountryName(
   return findIssuer(countryCode)?.name[language] ?? country;
 }
 
+const SHORT_COUNTRY_NAMES: Record<string, Record<Language, string>> = {
+  AE: { en: 'UAE', es: 'EAU' },
+  DD: { en: 'GDR', es: 'RDA' },
+  GB: { en: 'UK', es: 'R. Unido' },
+  SU: { en: 'USSR', es: 'URSS' },
+  US: { en: 'USA', es: 'EE. UU.' },
+};
+
+/** The country's name for a tile, abbreviated where that is customary. */
+export function getShortCountryName(piece: Country, language: Language) {
+  return (
+    SHORT_COUNTRY_NAMES[piece.countryCode ?? '']?.[language] ??
+    getCountryName(piece, language)
+  );
+}
+
 /** Equal for the pieces of one country, be it a known issuer or free text. */
 export function getCountryKey({ country, countryCode }: Country) {
   return countryCode ?? country?.toLowerCase() ?? null;

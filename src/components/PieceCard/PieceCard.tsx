@@ -7,7 +7,7 @@ import { useLanguage } from '../../i18n/useLanguage';
 import type { DisplayPiece } from '../../types/piece';
 import {
   formatYear,
-  getCountryName,
+  getShortCountryName,
   getPieceName,
 } from '../../utils/pieceLabels';
 import { Icon } from '../Icon/Icon';
@@ -27,7 +27,7 @@ export function PieceCard({ piece, image, onPress }: Props) {
   const styles = useStyles();
   const { syncState } = piece;
   const name = getPieceName(piece, t);
-  const country = getCountryName(piece, language);
+  const country = getShortCountryName(piece, language);
   const year = formatYear(piece.year, t) ?? piece.yearLabel;
   const label = [
     name,
@@ -41,7 +41,12 @@ export function PieceCard({ piece, image, onPress }: Props) {
     <Touchable aria-label={label} onPress={onPress} style={styles.card}>
       <View style={styles.imageArea}>{image}</View>
       <View style={styles.texts}>
-        <Text variant="label" weight="semiBold" numberOfLines={1}>
+        <Text
+          variant="label"
+          weight="semiBold"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.8}>
           {name}
         </Text>
         {/* A long country name is truncated before the year is. */}

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
   type SharedValue,
@@ -25,11 +25,20 @@ export function StatusBarCover({ height, scrollOffset }: Props) {
   }));
   return (
     <Animated.View style={[styles.cover, { height }, fadeStyle]}>
-      <Gradient />
+      <View style={styles.gradient}>
+        <Gradient />
+      </View>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { pointerEvents: 'none', position: 'absolute', width: '100%' },
+  cover: {
+    overflow: 'hidden',
+    pointerEvents: 'none',
+    position: 'absolute',
+    width: '100%',
+  },
+  // The proportions of a header, so that the colours match its top edge.
+  gradient: { aspectRatio: 2, width: '100%' },
 });

@@ -1,4 +1,3 @@
-import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Images from 'lucide-react-native/icons/images';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -14,7 +13,6 @@ interface Props {
   original: LocalPiece | null;
   hasPhotos: boolean;
   onRead: () => void;
-  onSaveAndContinue: () => void;
   onBatchUpload: () => void;
   onDeleted: () => void;
 }
@@ -23,7 +21,6 @@ export function EditorMenu({
   original,
   hasPhotos,
   onRead,
-  onSaveAndContinue,
   onBatchUpload,
   onDeleted,
 }: Props) {
@@ -48,11 +45,6 @@ export function EditorMenu({
               icon: Sparkles,
               isHidden: !hasPhotos,
               onPress: onRead,
-            },
-            {
-              label: t('editor.saveAndAddAnother'),
-              icon: CopyPlus,
-              onPress: onSaveAndContinue,
             },
             {
               label: t('batch.title'),

@@ -94,7 +94,6 @@ describe('saving', () => {
     const { listServerPieces } = await openEditor();
     await typeText('Denomination', '5 pesetas');
 
-    await pressButton('More actions');
     await pressButton('Save and add another');
 
     expect(listServerPieces()).toHaveLength(1);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -46,6 +47,7 @@ export function PieceEditor({ draft, isRestored, onAddAnother }: Props) {
   const analysis = usePieceAnalysis(form, original);
   const [outcome, setOutcome] = useState<'saved' | 'deleted' | null>(null);
   const hasChanges = (form.formState.isDirty || isRestored) && outcome === null;
+  const isSaving = form.formState.isSubmitting || outcome !== null;
   const closeDraft = useDraftStorage(form, draft);
 
   // An effect, so that DiscardGuard has seen `outcome` before the screen closes.
@@ -90,7 +92,7 @@ export function PieceEditor({ draft, isRestored, onAddAnother }: Props) {
             original={original}
             hasPhotos={photosField.value.length > 0}
             onRead={() => analysis.readPhotos(2)}
-            onSaveAndContinue={saveAndContinue.submitForm}
+
             onBatchUpload={() => navigation.replace('BatchUpload')}
             onDeleted={() => setOutcome('deleted')}
           />
@@ -106,7 +108,7 @@ export function PieceEditor({ draft, isRestored, onAddAnother }: Props) {
             <Button
               label={t('common.save')}
               flexGrow={6}
-              isLoading={saveAndClose.isSubmitting || outcome !== null}
+              isLoading={isSaving}
               onPress={saveAndClose.submitForm}
             />
           </>
@@ -124,6 +126,15 @@ export function PieceEditor({ draft, isRestored, onAddAnother }: Props) {
             suggestedValues={analysis.suggestedValues}
           />
           <DetailFields form={form} />
+          {!original && (
+            <Button
+              label={t('editor.saveAndAddAnother')}
+              icon={CopyPlus}
+              variant="secondary"
+              isDisabled={isSaving}
+              onPress={saveAndContinue.submitForm}
+            />
+          )}
         </ScrollContent>
       </SheetPanel>
       <DiscardGuard hasChanges={hasChanges} />

@@ -4,6 +4,7 @@ import { radius, size, spacing } from '../../styles';
 export const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   spacedRow: {
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: spacing.xs,
     flexDirection: 'row',

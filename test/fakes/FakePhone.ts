@@ -1,3 +1,4 @@
+import { fn } from 'jest-mock';
 import { randomUUID } from 'node:crypto';
 import { ApiClient } from '../../src/services/api/ApiClient';
 import { EventSocket } from '../../src/services/api/EventSocket';
@@ -8,7 +9,7 @@ import { FakeWebSocket } from './FakeWebSocket';
 const API_URL = 'https://api.example.com';
 
 function parseBody(data) {
-  if (data instanceof FormData) {
+  if (data?.getAll) {
     return { ...Object.fromEntries(data), files: data.getAll('file') };
   }
   return data && JSON.parse(data);
@@ -26,22 +27,22 @@ export class FakePhone {
   interceptors = [];
 
   imagePicker = {
-    takePhoto: jest.fn(async () => this.createPickResult(1)),
-    pickPhotos: jest.fn(async () => this.createPickResult(1)),
+    takePhoto: fn(async () => this.createPickResult(1)),
+    pickPhotos: fn(async () => this.createPickResult(1)),
   };
-  documentPicker = { pickSpreadsheet: jest.fn(async () => null) };
+  documentPicker = { pickSpreadsheet: fn(async () => null) };
   permissions = {
-    requestCamera: jest.fn(async () => true),
-    openSettings: jest.fn(async () => {}),
+    requestCamera: fn(async () => true),
+    openSettings: fn(async () => {}),
   };
   shareSheet = {
-    shareFile: jest.fn(async () => {}),
-    shareText: jest.fn(async () => {}),
+    shareFile: fn(async () => {}),
+    shareText: fn(async () => {}),
   };
   viewCapture = {
-    captureView: jest.fn(async () => this.createTemporaryFile('capture')),
+    captureView: fn(async () => this.createTemporaryFile('capture')),
   };
-  clipboard = { writeText: jest.fn() };
+  clipboard = { writeText: fn() };
 
   constructor(server) {
     this.server = server;

@@ -4,7 +4,11 @@ import { DEMO_LOGINS } from './demo/logins';
 import { seedDemoData } from './demo/seedDemoData';
 import { ensureDatabase, getDatabaseUrl } from './stack/database';
 import { type Mail, startInbox } from './stack/inbox';
-import { OUTPUT_DIRECTORY, PROJECT_DIRECTORY } from './stack/paths';
+import {
+  OUTPUT_DIRECTORY,
+  PROJECT_DIRECTORY,
+  REACT_NATIVE_CLI_PATH,
+} from './stack/paths';
 import { startLivePreview } from './stack/preview';
 import { runScript } from './stack/runScript';
 import { buildServer, grantSeller, startServer } from './stack/server';
@@ -14,13 +18,9 @@ function printMail({ recipient, subject, text }: Mail) {
 }
 
 function startMetro() {
-  const cliPath = path.join(
-    PROJECT_DIRECTORY,
-    'node_modules/react-native/cli.js',
-  );
   const metro = spawn(
     process.execPath,
-    [cliPath, 'start', '--no-interactive'],
+    [REACT_NATIVE_CLI_PATH, 'start', '--no-interactive'],
     { cwd: PROJECT_DIRECTORY, stdio: ['ignore', 'inherit', 'inherit'] },
   );
   process.on('exit', () => metro.kill());

@@ -13,7 +13,8 @@ import {
   translateRect,
 } from './geometry';
 
-const PIECE_FILL_FRACTION = 0.96;
+/** A disc crop ends at the rim, whereas a rectangle includes a margin. */
+const DISC_FILL_FRACTION = 0.93;
 const DOUBLE_TAP_ZOOM = 2.5;
 const MAX_ZOOM = 5;
 const ZOOM_TOLERANCE = 1.02;
@@ -53,11 +54,9 @@ export function getZoomRange(
 ): ZoomRange {
   const piece = photo.crop ?? { x: 0, y: 0, ...photo };
   const pieceCenter = getCenter(piece);
+  const fillFraction = photo.crop?.shape === 'disc' ? DISC_FILL_FRACTION : 1;
   const minScale = getFitScale(photo, viewport);
-  const scale = Math.max(
-    minScale,
-    getFitScale(piece, safeArea) * PIECE_FILL_FRACTION,
-  );
+  const scale = Math.max(minScale, getFitScale(piece, safeArea) * fillFraction);
   const centeredRect = {
     x: viewport.width / 2 - pieceCenter.x * scale,
     y: viewport.height / 2 - pieceCenter.y * scale,

@@ -114,7 +114,7 @@ describe('without the full file', () => {
     await openViewer();
 
     expect(screen.getByTestId('viewer-medium-image')).toBeOnTheScreen();
-    expect(screen.getByText(/Connect to see full detail/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Offline: the magnifier/)).toBeOnTheScreen();
     expect(getToggle()).toBeDisabled();
   });
 

@@ -20,6 +20,8 @@ import {
 } from './support/shop';
 import { listMail } from './support/stack';
 
+const LOOKUP_URL = '**/shop/items/lookup';
+
 async function openShop(page: Page, account: Account) {
   await signIn(page, account);
   await openTab(page, 'Shop');
@@ -37,10 +39,13 @@ async function openOrderForm(page: Page, account: Account, items) {
     await pressButton(page, 'Add to cart');
     await pressButton(page, 'Back');
   }
+  // Both screens look the items up; a test changes an item only after that.
+  const cartLookup = page.waitForResponse(LOOKUP_URL);
   await pressButton(page, /^Cart/);
-  const lookup = page.waitForResponse('**/shop/items/lookup');
+  await (await cartLookup).finished();
+  const formLookup = page.waitForResponse(LOOKUP_URL);
   await pressButton(page, 'Submit order');
-  await lookup;
+  await formLookup;
 }
 
 /** Without live events, only the response to a checkout reveals a change. */
@@ -204,4 +209,23 @@ test('an item that a seller creates is in the shop with its photos and data', as
   await expect(
     secondPage.getByRole('img', { name: /^Photo \d of 2$/ }),
   ).toHaveCount(2);
+});
+
+test("the photo viewer shows a buyer the full file of an item's photo", async ({
+  page,
+  account,
+}) => {
+  const seller = await createSeller();
+  const item = await addShopItem(seller);
+  const photo = await seller.uploadPhoto(
+    { shopItemId: item.id },
+    PHOTOS.coinObverse,
+  );
+  await openShop(page, account);
+  await openItem(page, item.title);
+
+  const download = page.waitForResponse(`**/photos/${photo.id}`);
+  await pressButton(page, 'View full screen');
+
+  expect((await download).status()).toBe(200);
 });

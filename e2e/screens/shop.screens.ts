@@ -82,6 +82,7 @@ test('catalog', async ({ page, account, t, captureScreen }) => {
   await limitCatalog(page, seller);
   await signIn(page, account);
   await openTab(page, t('common.tabs.Shop'));
+  await getText(page, t('shop.emptyTitle')).waitFor();
   await captureScreen('shop-empty');
 
   for (const name of Object.keys(SHOP_ITEMS).reverse()) {
@@ -93,6 +94,7 @@ test('catalog', async ({ page, account, t, captureScreen }) => {
     title,
     price: '1234567.89',
   });
+  await getText(page, SHOP_ITEMS[COIN].title).waitFor();
   await captureScreen('shop-coins');
   await scrollBy(page, 260);
   await captureScreen('shop-scrolled');
@@ -115,6 +117,7 @@ test('catalog', async ({ page, account, t, captureScreen }) => {
   await updateShopItem(seller, book, { stock: 0 });
   await captureScreen('shop-item-sold-out');
   await updateShopItem(seller, book, { status: 'archived' });
+  await getText(page, t('shop.item.removedTitle')).waitFor();
   await captureScreen('shop-item-removed');
   await pressButton(page, t('shop.browse'));
 
@@ -139,6 +142,7 @@ test('catalog requests', async ({
   releaseRequests();
   await failRequests(page, CATALOG_URL);
   await openTab(page, t('shop.tabs.banknote'));
+  await getText(page, t('common.errorTitle')).waitFor();
   await captureScreen('shop-error');
   await context.setOffline(true);
   await captureScreen('shop-offline');
@@ -181,6 +185,7 @@ test('cart and checkout', async ({
 
   await updateShopItem(seller, coin, { price: '920.00' });
   await updateShopItem(seller, penny, { stock: 0 });
+  await getText(page, t('shop.conflicts.soldOut')).waitFor();
   await captureScreen('cart-conflicts');
   await pressButton(page, t('shop.conflicts.accept'));
   await pressButton(page, t('shop.conflicts.remove'));
@@ -190,6 +195,7 @@ test('cart and checkout', async ({
   await scrollBy(page, 2000);
   await captureScreen('checkout-summary');
   await updateShopItem(supplier, album, { stock: 1 });
+  await getText(page, t('shop.conflicts.title')).waitFor();
   await captureScreen('checkout-conflict');
   await pressButton(page, t('shop.conflicts.keepStock', { stock: 1 }));
   await getField(page, t('common.email')).fill('lucia@');
@@ -216,9 +222,11 @@ test('my orders', async ({ page, account, t, captureScreen }) => {
   await pressButton(page, t('shop.orders.title'));
   await captureScreen('orders-loading');
   releaseRequests();
+  await getText(page, t('shop.orders.emptyTitle')).waitFor();
   await captureScreen('orders-empty');
 
   const { number } = await addOrders(account, await createSeller());
+  await getText(page, t('shop.orders.number', { number })).waitFor();
   await captureScreen('orders');
   await pressText(page, t('shop.orders.number', { number }));
   await captureScreen('order');
@@ -242,6 +250,7 @@ test('seller console', async ({ page, locale, account, t, captureScreen }) => {
   await captureScreen('seller-orders-empty');
 
   const { number } = await addOrders(account, seller);
+  await getText(page, t('shop.orders.number', { number })).waitFor();
   await captureScreen('seller-orders');
   await pressText(page, t('shop.orders.number', { number }));
   await captureScreen('seller-order');
@@ -275,6 +284,7 @@ test('seller console', async ({ page, locale, account, t, captureScreen }) => {
   ).waitFor();
   await failRequests(page, /\/photos$/);
   await pressButton(page, t('seller.editor.publish'));
+  await page.getByRole('alert').waitFor();
   await captureScreen('seller-editor-upload-failed');
   await holdRequests(page, /\/photos$/);
   await pressButton(page, t('seller.editor.publish'));

@@ -15,6 +15,8 @@ export class StockConflictError extends Error {
   }
 }
 
+type ItemFields = Omit<ShopItemFormOutput, 'photos'>;
+
 /** Receives the index of the photo being uploaded, and null after the last. */
 type UploadListener = (photoIndex: number | null) => void;
 
@@ -29,7 +31,8 @@ export class ShopItemWriter {
   private readonly knownPhotoIds: Set<string>;
   /** The server's stock as the seller last saw it. */
   private knownStock: number | undefined;
-  private isStockEdited = false;
+  /** Grows across attempts, since a failed one may have stored its values. */
+  private readonly editedNames = new Set<string>();
 
   /** `original` is null for a new item. */
   constructor(
@@ -50,9 +53,10 @@ export class ShopItemWriter {
       ? await fetchShopItem(this.api, this.itemId)
       : await this.createArchivedItem(fields);
     await this.savePhotos(storedItem.photos, photos, onUpload);
+    const { stock, ...patch } = this.pickEditedFields(fields);
     const savedItem = await updateShopItem(this.api, this.itemId, {
-      ...fields,
-      stock: await this.resolveStock(fields.stock),
+      ...patch,
+      stock: stock === undefined ? undefined : await this.resolveStock(stock),
       status: this.original ? undefined : 'active',
       photoIds: photos.map(photo => photo.id),
     });
@@ -61,7 +65,7 @@ export class ShopItemWriter {
   }
 
   /** A new item is archived, and so hidden from buyers, until it is complete. */
-  private async createArchivedItem(fields: Omit<ShopItemFormOutput, 'photos'>) {
+  private async createArchivedItem(fields: ItemFields) {
     const item = await createShopItem(this.api, {
       ...fields,
       id: this.itemId,
@@ -108,15 +112,23 @@ export class ShopItemWriter {
     await deletePhotos(removedIds);
   }
 
+  private pickEditedFields(fields: ItemFields): Partial<ItemFields> {
+    const entries = Object.entries(fields);
+    for (const [name, value] of entries) {
+      if (value !== this.original?.[name as keyof ItemFields]) {
+        this.editedNames.add(name);
+      }
+    }
+    return Object.fromEntries(
+      entries.filter(([name]) => this.editedNames.has(name)),
+    );
+  }
+
   /**
    * Returns the `stock` to send, or undefined to keep the server's. A sent
    * value overwrites the reservations made since the seller saw `knownStock`.
    */
   private async resolveStock(stock: number) {
-    this.isStockEdited ||= stock !== this.original?.stock;
-    if (!this.isStockEdited) {
-      return undefined;
-    }
     const { stock: currentStock } = await fetchShopItem(this.api, this.itemId);
     if (currentStock === stock) {
       return undefined;

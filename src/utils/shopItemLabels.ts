@@ -1,17 +1,21 @@
 import type { TFunction } from 'i18next';
 import type { Language, ShopItem } from '../types/api';
-import { formatOrigin } from './pieceLabels';
+import { formatYear, getCountryName } from './pieceLabels';
 import { joinParts } from './text';
 
-/** "Spain · 1885 · XF", or the seller's name for an item without such data. */
+/**
+ * "1885 · XF · Spain", or the seller's name for an item without such data. The
+ * country is last, so that truncation keeps the year and the grade.
+ */
 export function formatItemCaption(
   item: ShopItem,
   language: Language,
   t: TFunction,
 ) {
   const caption = joinParts([
-    formatOrigin(item, language, t),
+    formatYear(item.year, t),
     item.condition && t(`piece.grades.${item.condition}`),
+    getCountryName(item, language),
   ]);
   return caption || item.sellerName;
 }

@@ -1,15 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useLanguage } from '../../i18n/useLanguage';
+import { MAX_FONT_SCALE, typography } from '../../styles';
 import type { ShopItem } from '../../types/api';
 import { formatItemCaption } from '../../utils/shopItemLabels';
 import { Price } from '../Price/Price';
-import { SplitRow } from '../SplitRow/SplitRow';
 import { StockBadge } from '../StockBadge/StockBadge';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './styles';
+
+const TITLE_LINE_COUNT = 2;
+const HEADING_HEIGHT =
+  TITLE_LINE_COUNT * typography.label.lineHeight +
+  typography.caption.lineHeight;
 
 interface Props {
   item: ShopItem;
@@ -17,10 +22,12 @@ interface Props {
   onPress: () => void;
 }
 
+/** All cards have one height, since FlashList can overlap uneven grid rows. */
 export function ShopItemCard({ item, image, onPress }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const isSoldOut = item.stock === 0;
   return (
     <Touchable onPress={onPress} style={styles.card}>
@@ -28,22 +35,25 @@ export function ShopItemCard({ item, image, onPress }: Props) {
         <View style={isSoldOut && styles.soldOutImage}>{image}</View>
       </View>
       <View style={styles.texts}>
-        <View>
-          <Text variant="label" weight="semiBold" numberOfLines={2}>
+        <View style={{ minHeight: HEADING_HEIGHT * fontScale }}>
+          <Text
+            variant="label"
+            weight="semiBold"
+            numberOfLines={TITLE_LINE_COUNT}>
             {item.title}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {formatItemCaption(item, language, t)}
           </Text>
         </View>
-        <SplitRow>
-          <Price
-            amount={item.price}
-            currency={item.currency}
-            color={isSoldOut ? 'textSecondary' : 'text'}
-          />
-          <StockBadge item={item} />
-        </SplitRow>
+        <Price
+          amount={item.price}
+          currency={item.currency}
+          color={isSoldOut ? 'textSecondary' : 'text'}
+        />
+      </View>
+      <View style={styles.badge}>
+        <StockBadge item={item} />
       </View>
     </Touchable>
   );

@@ -5,7 +5,6 @@ export const useStyles = createStyles(colors => ({
     backgroundColor: colors.surface,
     borderRadius: radius.card,
     boxShadow: `0 1px 4px ${colors.shadow}`,
-    flexGrow: 1,
     padding: 6,
   },
   imageArea: {
@@ -15,11 +14,6 @@ export const useStyles = createStyles(colors => ({
     paddingVertical: spacing.xs,
   },
   soldOutImage: { opacity: 0.45 },
-  texts: {
-    flexGrow: 1,
-    gap: spacing.xxs,
-    justifyContent: 'space-between',
-    padding: spacing.xxs,
-    paddingTop: spacing.xs,
-  },
+  texts: { padding: spacing.xxs, paddingTop: spacing.xs },
+  badge: { left: 10, position: 'absolute', top: 10 },
 }));

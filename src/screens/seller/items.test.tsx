@@ -144,8 +144,31 @@ describe('a failed upload', () => {
   });
 });
 
-describe('photos', () => {
-  it('replaces one of eight', async () => {
+describe('an existing item', () => {
+  it('keeps a field that another device changed during the edit', async () => {
+    const { item } = await openItem();
+    await typeText('Price', '15');
+    item.description = 'Toned';
+
+    await pressButton('Save');
+
+    expect(item).toMatchObject({ price: '15.00', description: 'Toned' });
+  });
+
+  it('takes an edit that is reverted after a lost response', async () => {
+    const { item, phone } = await openItem({ price: '10.00' });
+    const stopDropping = phone.dropResponses('PATCH /shop/items');
+    await typeText('Price', '15');
+    await pressButton('Save');
+    stopDropping();
+
+    await typeText('Price', '10');
+    await pressButton('Save');
+
+    expect(item.price).toBe('10.00');
+  });
+
+  it('has one of its eight photos replaced', async () => {
     const photos = Array.from({ length: 8 }, () => buildPhoto());
     const { item } = await openItem({ photos: [...photos] });
     await replaceFirstPhoto();
@@ -155,7 +178,7 @@ describe('photos', () => {
     expect(item.photos).toEqual([...photos.slice(1), expect.anything()]);
   });
 
-  it('saves their new order', async () => {
+  it('keeps the new order of its photos', async () => {
     const [obverse, reverse] = [buildPhoto(), buildPhoto()];
     const { item } = await openItem({ photos: [obverse, reverse] });
     await pressButton('Photo 2 of 2');

@@ -61,7 +61,7 @@ export function CatalogGrid({ filter, filterBar, emptyState }: Props) {
 
   function renderCard({ item }: { item: ShopItem }) {
     return (
-      <View style={[gridStyles.cell, styles.stretchedCell]}>
+      <View style={gridStyles.cell}>
         <ShopItemCard
           item={item}
           image={

@@ -26,6 +26,7 @@ export function OrderContactSection({ order, party }: Props) {
   const { clipboard } = useServices();
   const showToast = useShowToast();
   const { number, contactName, contactEmail, contactPhone, message } = order;
+  const isSeller = party === 'seller';
   const subject = t('seller.orders.mailSubject', { number });
 
   /** A device without an app for `url` copies `address` instead. */
@@ -37,7 +38,7 @@ export function OrderContactSection({ order, party }: Props) {
   }
 
   const createPressHandler = (url: string, address: string) =>
-    party === 'seller' ? () => openUrl(url, address) : undefined;
+    isSeller ? () => openUrl(url, address) : undefined;
 
   return (
     <ListSection title={t(`shop.orders.contactTitles.${party}`)}>
@@ -48,7 +49,8 @@ export function OrderContactSection({ order, party }: Props) {
       <ListRow
         icon={Mail}
         iconBackground="violetTint"
-        label={contactEmail}
+        label={t(isSeller ? 'seller.orders.sendEmail' : 'common.email')}
+        description={contactEmail}
         onPress={createPressHandler(
           buildMailUrl(contactEmail, subject),
           contactEmail,
@@ -58,7 +60,8 @@ export function OrderContactSection({ order, party }: Props) {
         <ListRow
           icon={Phone}
           iconBackground="accentTint"
-          label={contactPhone}
+          label={t(isSeller ? 'seller.orders.call' : 'shop.checkout.phone')}
+          description={contactPhone}
           onPress={createPressHandler(
             buildPhoneUrl(contactPhone),
             contactPhone,
@@ -69,7 +72,8 @@ export function OrderContactSection({ order, party }: Props) {
         <ListRow
           icon={MessageSquare}
           iconBackground="cyanTint"
-          label={message}
+          label={t('shop.checkout.message')}
+          description={message}
         />
       )}
     </ListSection>

@@ -8,7 +8,6 @@ export const useStyles = createStyles(colors => ({
     paddingTop: spacing.xs,
   },
   listRow: { paddingBottom: spacing.sm },
-  listState: { paddingTop: '8%' },
   listFooter: { paddingVertical: spacing.sm },
   pinnedBar: {
     backgroundColor: colors.background,
@@ -24,7 +23,6 @@ export const useStyles = createStyles(colors => ({
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.sm,
   },
-  stretchedCell: { flexGrow: 1 },
   photo: { alignItems: 'center', justifyContent: 'center' },
   thumbnail: {
     backgroundColor: colors.surfaceMuted,

@@ -2,12 +2,15 @@ import type { FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../components/Banner/Banner';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../styles';
 import { RequestErrorState } from '../common/RequestErrorState';
 import { useStyles } from './styles';
+
+/** FlashList does not stretch its empty component, so it gets a fixed share. */
+const STATE_HEIGHT_FRACTION = 0.5;
 
 interface Placeholders {
   skeleton: ReactElement;
@@ -23,13 +26,15 @@ export function usePagedListProps<Row extends { id: string }>(
   const styles = useStyles();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
+  const { height } = useWindowDimensions();
+  const stateStyle = { minHeight: height * STATE_HEIGHT_FRACTION };
   const [isRefreshing, setIsRefreshing] = useState(false);
   const hasFailed = !isOnline || (query.isError && !query.isFetchNextPageError);
 
   function renderPlaceholder() {
     if (hasFailed) {
       return (
-        <View style={styles.listState}>
+        <View style={stateStyle}>
           <RequestErrorState error={query.error} onRetry={query.refetch} />
         </View>
       );
@@ -37,7 +42,7 @@ export function usePagedListProps<Row extends { id: string }>(
     return query.isPending ? (
       skeleton
     ) : (
-      <View style={styles.listState}>{emptyState}</View>
+      <View style={stateStyle}>{emptyState}</View>
     );
   }
 

@@ -1,18 +1,13 @@
-import {
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import {
   fetchShareCode,
   fetchViewers,
-  getNextCursor,
   issueShareCode,
   revokeShareCode,
   updateShareCode,
 } from '../services/api/sharing';
 import type { ShareCode } from '../types/api';
+import { useCursorQuery } from './useCursorQuery';
 import { useLiveQueryKey } from './useLiveQueryKey';
 import { useServices } from './useServices';
 
@@ -39,13 +34,11 @@ export function useShareCode() {
 /** The viewers of `code`. They are invalidated together with the share code. */
 export function useViewers(code: string) {
   const { api } = useServices();
-  return useInfiniteQuery({
-    queryKey: [...SHARE_CODE_QUERY_KEY, code, 'viewers'],
-    queryFn: ({ pageParam }) => fetchViewers(api, pageParam),
-    initialPageParam: null as string | null,
-    getNextPageParam: getNextCursor,
-    select: ({ pages }) => pages.flatMap(page => page.viewers),
-  });
+  return useCursorQuery(
+    [...SHARE_CODE_QUERY_KEY, code, 'viewers'],
+    cursor => fetchViewers(api, cursor),
+    page => page.viewers,
+  );
 }
 
 function useShareCodeMutation<Variables = void>(

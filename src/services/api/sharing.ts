@@ -49,7 +49,7 @@ export function revokeShareCode(api: ApiClient) {
   return api.sendRequest({ method: 'DELETE', url: '/share/code' });
 }
 
-export function fetchViewers(api: ApiClient, cursor: string | null) {
+export function fetchViewers(api: ApiClient, cursor?: string) {
   return api.sendRequest({
     url: '/share/viewers',
     params: { cursor, limit: VIEWER_PAGE_SIZE },

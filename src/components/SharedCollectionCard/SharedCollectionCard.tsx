@@ -50,7 +50,9 @@ export function SharedCollectionCard({
           {previewPhotos.length > 0 && (
             <View style={styles.slots}>
               {slots.map((photo, index) => (
-                <View key={photo?.id ?? index} style={styles.slot}>
+                <View
+                  key={photo?.id ?? index}
+                  style={[styles.slot, photo && styles.filledSlot]}>
                   {photo && renderPhoto(photo)}
                 </View>
               ))}

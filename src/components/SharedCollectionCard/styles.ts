@@ -14,11 +14,11 @@ export const useStyles = createStyles(colors => ({
   slot: {
     alignItems: 'center',
     aspectRatio: 1,
-    backgroundColor: colors.surfaceMuted,
     borderRadius: radius.button,
     flex: 1,
     justifyContent: 'center',
     padding: spacing.xxs,
   },
+  filledSlot: { backgroundColor: colors.surfaceMuted },
   menuButton: { position: 'absolute', right: spacing.xs, top: spacing.sm },
 }));

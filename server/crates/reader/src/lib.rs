@@ -14,6 +14,8 @@ mod region;
 mod resolve;
 mod scan;
 mod side;
+#[cfg(test)]
+mod test_support;
 
 pub use error::ReaderError;
 pub use locate::locate_crop;

@@ -50,3 +50,47 @@ fn format_denomination(value: f64, unit: Option<&Unit>, language: Language) -> S
     };
     format!("{number} {}", if value <= 1.0 { singular } else { plural })
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+    use crate::lexicon::data::UNITS;
+
+    fn find_unit(id: &str) -> Option<&'static Unit> {
+        UNITS.iter().find(|unit| unit.id == id)
+    }
+
+    #[test]
+    fn large_value_has_no_separators() {
+        assert_eq!(
+            format_denomination(1e10, find_unit("dinar"), Language::En),
+            "10000000000 dinars"
+        );
+    }
+
+    #[test]
+    fn fraction_takes_the_singular() {
+        assert_eq!(
+            format_denomination(0.5, find_unit("dollar"), Language::En),
+            "½ dollar"
+        );
+    }
+
+    #[test]
+    fn unit_is_in_the_requested_language() {
+        assert_eq!(
+            format_denomination(5.0, find_unit("pound"), Language::Es),
+            "5 libras"
+        );
+    }
+
+    #[test]
+    fn unknown_unit_leaves_the_number_alone() {
+        assert_eq!(format_denomination(20.0, None, Language::Es), "20");
+    }
+
+    #[test]
+    fn empty_fields_give_no_reading() {
+        assert_eq!(Reading::from_fields(Fields::default(), Language::En), None);
+    }
+}

@@ -146,3 +146,41 @@ impl Region {
 pub fn measure_angle_difference(first: f32, second: f32) -> f32 {
     ((first - second + PI).rem_euclid(TAU) - PI).abs()
 }
+
+#[cfg(test)]
+mod tests {
+    use std::f32::consts::FRAC_PI_2;
+
+    use super::*;
+
+    fn assert_near(actual: Point, expected: Point) {
+        assert!(
+            (actual - expected).norm() < 1e-4,
+            "{actual:?} is not {expected:?}"
+        );
+    }
+
+    #[test]
+    fn clockwise_arc_over_the_top_ends_on_the_right() {
+        let arc = Region::from_arc((0.9, 1.1), 0.0, PI);
+
+        assert_near(arc.slice_width(1.0, 1.0).center, Point::new(1.0, 0.0));
+    }
+
+    #[test]
+    fn counterclockwise_arc_under_the_bottom_ends_on_the_right() {
+        let arc = Region::from_arc((0.9, 1.1), PI, PI).reverse_direction();
+
+        assert_near(arc.slice_width(1.0, 1.0).center, Point::new(1.0, 0.0));
+    }
+
+    #[test]
+    fn offset_from_an_arc_is_measured_along_the_arc() {
+        let arc = Region::from_arc((0.9, 1.1), 0.0, PI);
+
+        assert_near(
+            arc.measure_offset(Point::new(0.5, 0.0)),
+            Point::new(FRAC_PI_2, 0.5),
+        );
+    }
+}

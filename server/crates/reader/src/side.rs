@@ -1,7 +1,7 @@
 //! What was read on one side of a piece: the output of `scan` and the input of `resolve`.
 
 use crate::lexicon::data::Topic;
-use crate::lexicon::{Meaning, Phrase, find_phrases};
+use crate::lexicon::{MIN_CONFIDENCE, Meaning, Phrase, PhraseMatch, find_phrases};
 use crate::ocr::Lattice;
 use crate::region::{Baseline, Region, measure_angle_difference};
 
@@ -11,7 +11,16 @@ const MAX_WORD_GAP: f32 = 1.6;
 const MAX_RIM_WORD_GAP: f32 = 4.0;
 const MAX_WORD_OVERLAP: f32 = 0.05;
 const MAX_LINE_GAP: f32 = 1.0;
+/// In units of the piece.
+const MAX_LINE_INDENT: f32 = 0.25;
 const MAX_STACKED_ANGLE: f32 = 0.6;
+/// The largest difference between the distances of two mirrored tokens from the centre.
+const MAX_MIRROR_ASYMMETRY: f32 = 0.15;
+/// A phrase that is fewer frames from the end of an arc may be part of a longer word.
+const MIN_ARC_MARGIN: usize = 2;
+const CUT_PHRASE_FACTOR: f32 = 0.5;
+const MIN_RIVAL_LENGTH: usize = 4;
+const MAX_RIVAL_HEIGHT_RATIO: f32 = 1.6;
 
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub enum Shape {
@@ -37,20 +46,62 @@ pub struct Token {
 /// Returns the tokens of the line that was recognised in `region`.
 pub fn extract_tokens(lattice: &Lattice, region: Region) -> Vec<Token> {
     let to_fraction = |frame: usize| frame as f32 / lattice.frames.len() as f32;
+    let convert_match = |PhraseMatch {
+                             phrase,
+                             frames,
+                             confidence,
+                         }| {
+        let margin = frames.start.min(lattice.frames.len() - frames.end);
+        let may_be_cut = region.baseline != Baseline::Straight && margin < MIN_ARC_MARGIN;
+        Token {
+            phrase,
+            region: region.slice_width(to_fraction(frames.start), to_fraction(frames.end)),
+            confidence: confidence * if may_be_cut { CUT_PHRASE_FACTOR } else { 1.0 },
+        }
+    };
     find_phrases(lattice)
         .into_iter()
-        .map(|found| Token {
-            phrase: found.phrase,
-            region: region.slice_width(
-                to_fraction(found.frames.start),
-                to_fraction(found.frames.end),
-            ),
-            confidence: found.confidence,
-        })
+        .map(convert_match)
         .collect()
 }
 
+impl Side {
+    /// Lowers the confidence of each token that lies within a longer phrase of another line, such as
+    /// CENT in a crop of ARGENTINA, or a digit in a legend that was read upside down.
+    pub fn discount_overlaps(&self) -> Side {
+        let rivals: Vec<&Token> = self
+            .tokens
+            .iter()
+            .filter(|token| token.phrase.classes.len() >= MIN_RIVAL_LENGTH)
+            .collect();
+        let discount_token = |token: &Token| {
+            let doubt = rivals
+                .iter()
+                .filter(|rival| rival.supersedes_token(token))
+                .map(|rival| rival.confidence)
+                .fold(0.0, f32::max);
+            Token {
+                confidence: token.confidence * (1.0 - doubt),
+                ..*token
+            }
+        };
+        Side {
+            shape: self.shape,
+            tokens: self
+                .tokens
+                .iter()
+                .map(discount_token)
+                .filter(|token| token.confidence >= MIN_CONFIDENCE)
+                .collect(),
+        }
+    }
+}
+
 impl Token {
+    pub fn count_legible_symbols(&self) -> f32 {
+        self.confidence * self.phrase.classes.len() as f32
+    }
+
     pub fn has_topic(&self, topic: Topic) -> bool {
         self.phrase.meanings.contains(&Meaning::Vocabulary(topic))
     }
@@ -79,8 +130,28 @@ impl Token {
         let offset = upper.measure_offset(lower.center);
         let line_distance = offset.y / upper.height.midpoint(lower.height);
         measure_angle_difference(upper.angle, lower.angle) < MAX_STACKED_ANGLE
-            && offset.x.abs() < upper.width.midpoint(lower.width) + upper.height.min(lower.height)
+            && offset.x.abs() < upper.width.midpoint(lower.width) + MAX_LINE_INDENT
             && (0.5..1.0 + MAX_LINE_GAP).contains(&line_distance)
+    }
+
+    /// Whether `right` is on the same baseline, on the other side of a crest.
+    pub fn is_mirrored_by(&self, right: &Token) -> bool {
+        let (left, right) = (&self.region, &right.region);
+        let offset = left.measure_offset(right.center);
+        offset.x > left.width.max(left.height)
+            && offset.y.abs() < left.height
+            && (left.center.norm() - right.center.norm()).abs() < MAX_MIRROR_ASYMMETRY
+            && measure_angle_difference(left.advance_by(offset.x).angle, right.angle)
+                < MAX_STACKED_ANGLE
+    }
+
+    fn supersedes_token(&self, other: &Token) -> bool {
+        self.phrase.classes.len() > other.phrase.classes.len()
+            && self.count_legible_symbols() > other.count_legible_symbols()
+            && other.region.height < MAX_RIVAL_HEIGHT_RATIO * self.region.height
+            && self.region.height < MAX_RIVAL_HEIGHT_RATIO * other.region.height
+            && self.phrase.meanings != other.phrase.meanings
+            && self.region.contains_point(other.region.center)
     }
 
     /// Whether both tokens were read from the same part of the piece.

@@ -28,6 +28,9 @@ pub static UNITS: LazyLock<Vec<Unit>> = load_data!("units.json");
 pub static CALENDARS: LazyLock<Vec<Calendar>> = load_data!("calendars.json");
 pub static VOCABULARY: LazyLock<BTreeMap<Topic, Vec<String>>> = load_data!("vocabulary.json");
 
+static UNITS_BY_ID: LazyLock<BTreeMap<&str, &Unit>> =
+    LazyLock::new(|| UNITS.iter().map(|unit| (unit.id.as_str(), unit)).collect());
+
 #[derive(Debug, Default, Deserialize)]
 #[serde(default, deny_unknown_fields)]
 pub struct Legends {
@@ -52,7 +55,11 @@ pub struct Unit {
     pub invariant: Vec<String>,
     /// Signs and abbreviations, which count only beside a number.
     pub symbols: Vec<String>,
+    /// The languages of the number words that precede the unit; empty means English.
+    languages: Vec<String>,
     pub is_coin_only: bool,
+    /// The id of the larger unit that is inscribed with this one, as in EURO CENT.
+    part_of: Option<String>,
     /// The issuer to assume when the piece names none.
     pub main_issuer: Option<String>,
 }
@@ -89,18 +96,30 @@ pub struct Calendar {
 pub enum Topic {
     /// Common to many issuers. Listing CENTRAL keeps it from being read as CENT.
     Generic,
+    /// Precedes the name of the issuer, such as REPUBLICA or BANK OF.
+    Title,
+    /// Precedes the year of issue: a month or SERIES.
+    Date,
     Banknote,
     Medal,
     /// Follows a number that is not a face value, such as GRAMOS.
     Measure,
 }
 
+impl Unit {
+    pub fn is_part_of(&self, other: &Unit) -> bool {
+        self.part_of.as_ref() == Some(&other.id)
+    }
+
+    pub fn is_counted_in(&self, language: &str) -> bool {
+        self.languages.iter().any(|own| own == language)
+            || (self.languages.is_empty() && language == "en")
+    }
+}
+
 impl Currency {
     pub fn get_unit(&self) -> &'static Unit {
-        UNITS
-            .iter()
-            .find(|unit| unit.id == self.unit)
-            .expect("every unit of currencies.json is in units.json")
+        UNITS_BY_ID[self.unit.as_str()]
     }
 
     pub fn includes_year(&self, year: i32) -> bool {

@@ -5,7 +5,9 @@ pub mod data;
 pub mod numerals;
 mod phrases;
 mod scoring;
+#[cfg(test)]
+mod tests;
 mod trie;
 
 pub use phrases::{Meaning, Phrase, UnitForm};
-pub use scoring::find_phrases;
+pub use scoring::{MIN_CONFIDENCE, PhraseMatch, find_phrases};

@@ -10,14 +10,13 @@ pub const COMMON_YEARS: RangeInclusive<f64> = 1780.0..=2040.0;
 pub const ROMAN_YEARS: RangeInclusive<i32> = 1700..=2050;
 
 const FRACTIONS: [(&str, f64); 4] = [("1/10", 0.1), ("1/4", 0.25), ("1/2", 0.5), ("21/2", 2.5)];
-/// Face values outside the 1-2-5 series.
-const IRREGULAR_VALUES: [u64; 14] = [
+/// Face values that few issuers use.
+const IRREGULAR_VALUES: [u64; 13] = [
     3,
     4,
     6,
     8,
     15,
-    25,
     40,
     80,
     250,
@@ -32,9 +31,10 @@ const MAX_VALUE_EXPONENT: u32 = 14;
 fn list_regular_values() -> impl Iterator<Item = u64> {
     (0..=MAX_VALUE_EXPONENT)
         .flat_map(|exponent| [1, 2, 5].map(|digit| digit * 10_u64.pow(exponent)))
+        .chain([25])
 }
 
-/// Whether `value` is 1, 2 or 5 times a power of ten.
+/// Whether `value` is 25, or 1, 2 or 5 times a power of ten.
 pub fn is_regular_value(value: f64) -> bool {
     list_regular_values().any(|regular| regular as f64 == value)
 }

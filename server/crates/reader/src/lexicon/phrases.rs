@@ -7,6 +7,9 @@ use super::data::{CALENDARS, Calendar, LEGENDS, NUMBER_WORDS, Topic, UNITS, Unit
 use super::numerals::{ROMAN_YEARS, format_roman_numeral, list_numerals};
 use crate::ocr::alphabet::{Class, SEPARATOR, classify_character};
 
+/// A beaded border is often read as MM or MMI.
+const MIN_ROMAN_YEAR_LENGTH: usize = 4;
+
 pub static PHRASES: LazyLock<Vec<Phrase>> = LazyLock::new(compile_phrases);
 
 #[derive(Debug)]
@@ -39,6 +42,13 @@ pub enum UnitForm {
 }
 
 impl Phrase {
+    /// Whether the phrase is a unit that is spelled out.
+    pub fn is_unit_word(&self) -> bool {
+        self.meanings
+            .iter()
+            .any(|meaning| matches!(meaning, Meaning::Unit(_, form) if *form != UnitForm::Symbol))
+    }
+
     pub fn get_numeral(&self) -> Option<f64> {
         self.meanings.iter().find_map(|meaning| match meaning {
             Meaning::Numeral(value) => Some(*value),
@@ -52,6 +62,8 @@ fn compile_phrases() -> Vec<Phrase> {
     for (code, legends) in LEGENDS.iter() {
         phrases.add_meaning(&legends.names, Meaning::IssuerName(code));
         phrases.add_meaning(&legends.hints, Meaning::IssuerHint(code));
+        let bank_names = legends.names.iter().filter(|name| is_bank_name(name));
+        phrases.add_meaning(bank_names, Meaning::Vocabulary(Topic::Banknote));
     }
     for unit in UNITS.iter() {
         phrases.add_meaning(&unit.singular, Meaning::Unit(unit, UnitForm::Singular));
@@ -68,7 +80,10 @@ fn compile_phrases() -> Vec<Phrase> {
         phrases.add_meaning([&text], Meaning::Numeral(value));
     }
     for year in ROMAN_YEARS {
-        phrases.add_meaning([&format_roman_numeral(year)], Meaning::RomanYear(year));
+        let text = format_roman_numeral(year);
+        if text.len() >= MIN_ROMAN_YEAR_LENGTH {
+            phrases.add_meaning([&text], Meaning::RomanYear(year));
+        }
     }
     for calendar in CALENDARS.iter() {
         phrases.add_meaning(&calendar.prefix, Meaning::Era(calendar));
@@ -98,6 +113,12 @@ impl PhraseSet {
             }
         }
     }
+}
+
+fn is_bank_name(name: &str) -> bool {
+    VOCABULARY[&Topic::Banknote]
+        .iter()
+        .any(|word| name.contains(word))
 }
 
 fn classify_text(text: &str) -> Vec<Class> {

@@ -4,14 +4,14 @@ use std::ops::Range;
 
 use super::alignment::{Alignment, align_phrases};
 use super::numerals::{COMMON_YEARS, is_face_value};
-use super::phrases::Phrase;
+use super::phrases::{Meaning, Phrase};
 use crate::ocr::alphabet::is_han_character;
 use crate::ocr::{Character, Lattice};
 
 // Scores are natural logarithms of the odds that a phrase is really inscribed.
 const WORD_BASE_SCORE: f32 = -6.6;
 const LETTER_SCORE: f32 = 2.5;
-const HAN_CHARACTER_EXTRA_SCORE: f32 = 3.0;
+const HAN_CHARACTER_EXTRA_SCORE: f32 = 2.0;
 /// Flattens the scores of words, because errors in neighbouring letters are correlated.
 const WORD_TEMPERATURE: f32 = 1.5;
 const NUMERAL_BASE_SCORE: f32 = -0.7;
@@ -24,7 +24,7 @@ const ADJACENT_LETTER_PENALTY: f32 = 1.4;
 const ADJACENT_DIGIT_PENALTY: f32 = 8.0;
 const MAX_ADJACENT_FRAME_GAP: usize = 6;
 const MIN_SCORE: f32 = -4.0;
-const MIN_CONFIDENCE: f32 = 0.02;
+pub const MIN_CONFIDENCE: f32 = 0.02;
 
 pub struct PhraseMatch {
     pub phrase: &'static Phrase,
@@ -35,14 +35,22 @@ pub struct PhraseMatch {
 
 /// Returns the phrases that may be in a line, competing readings of the same frames included.
 pub fn find_phrases(lattice: &Lattice) -> Vec<PhraseMatch> {
-    let mut candidates: Vec<(Alignment, f64)> = align_phrases(&lattice.frames)
-        .into_iter()
+    let alignments = align_phrases(&lattice.frames);
+    let clear_words: Vec<&Alignment> = alignments
+        .iter()
+        .filter(|alignment| {
+            alignment.phrase.get_numeral().is_none()
+                && score_word(alignment.phrase) > alignment.cost
+        })
+        .collect();
+    let candidates: Vec<(&Alignment, f64)> = alignments
+        .iter()
         .filter_map(|alignment| {
-            let score = score_alignment(&alignment, &lattice.characters);
+            let neighbors = list_neighbors(&alignment.frames, &lattice.characters, &clear_words);
+            let score = score_alignment(alignment, &neighbors);
             (score >= MIN_SCORE).then(|| (alignment, f64::from(score).exp()))
         })
         .collect();
-    candidates.sort_by_key(|(alignment, _)| alignment.frames.start);
 
     // The forward-backward algorithm over all sets of candidates that do not overlap.
     let frame_count = lattice.frames.len();
@@ -62,7 +70,7 @@ pub fn find_phrases(lattice: &Lattice) -> Vec<PhraseMatch> {
             let confidence = (confidence as f32 / get_max_probability(phrase)).min(1.0);
             PhraseMatch {
                 phrase,
-                frames,
+                frames: frames.clone(),
                 confidence,
             }
         })
@@ -90,35 +98,40 @@ fn accumulate_odds(
     totals
 }
 
-fn score_alignment(alignment: &Alignment, characters: &[Character]) -> f32 {
-    let Alignment {
-        phrase,
-        frames,
-        cost,
-    } = alignment;
-    let weigh_neighbors = |is_counted: fn(&char) -> bool| -> f32 {
-        list_neighbors(frames, characters)
+fn score_alignment(alignment: &Alignment, neighbors: &[&Character]) -> f32 {
+    let Alignment { phrase, cost, .. } = alignment;
+    let weigh_neighbors = |is_counted: &dyn Fn(&char) -> bool| -> f32 {
+        neighbors
+            .iter()
             .filter(|neighbor| is_counted(&neighbor.symbol))
             .map(|neighbor| neighbor.probability.powi(2))
             .sum()
     };
-    let length = phrase.classes.len() as f32;
-    let penalty = cost + ADJACENT_LETTER_PENALTY * weigh_neighbors(char::is_ascii_alphabetic);
+    let penalty = cost + ADJACENT_LETTER_PENALTY * weigh_neighbors(&char::is_ascii_alphabetic);
     match phrase.get_numeral() {
         Some(value) => {
-            let digit_penalty = ADJACENT_DIGIT_PENALTY * weigh_neighbors(char::is_ascii_digit);
+            // One digit beside a slash belongs to a fraction; a year there ends a date.
+            let is_one_digit = phrase.classes.len() == 1;
+            let digit_penalty = ADJACENT_DIGIT_PENALTY
+                * weigh_neighbors(&|symbol| {
+                    symbol.is_ascii_digit() || (*symbol == '/' && is_one_digit)
+                });
             score_numeral(phrase, value) - penalty - digit_penalty
         }
-        None => {
-            let han_count = phrase
-                .text
-                .chars()
-                .filter(|&character| is_han_character(character))
-                .count();
-            let symbol_score = LETTER_SCORE * length + HAN_CHARACTER_EXTRA_SCORE * han_count as f32;
-            (WORD_BASE_SCORE + symbol_score - penalty) / WORD_TEMPERATURE
+        // Roman years differ in single letters, so their scores must stay sharp.
+        None if matches!(phrase.meanings[..], [Meaning::RomanYear(_)]) => {
+            score_word(phrase) - penalty
         }
+        None => (score_word(phrase) - penalty) / WORD_TEMPERATURE,
     }
+}
+
+/// Returns the score of a perfect reading.
+fn score_word(phrase: &Phrase) -> f32 {
+    let han_count = phrase.text.matches(is_han_character).count();
+    WORD_BASE_SCORE
+        + LETTER_SCORE * phrase.classes.len() as f32
+        + HAN_CHARACTER_EXTRA_SCORE * han_count as f32
 }
 
 /// Returns the score of a perfect reading.
@@ -140,18 +153,32 @@ fn get_max_probability(phrase: &Phrase) -> f32 {
     })
 }
 
-/// Returns the characters directly before and after `frames`.
+/// Returns the characters directly before and after `frames`, except one that ends or starts one of
+/// `clear_words`, since the recogniser often omits the space between words.
 fn list_neighbors<'a>(
     frames: &Range<usize>,
     characters: &'a [Character],
-) -> impl Iterator<Item = &'a Character> {
+    clear_words: &[&Alignment],
+) -> Vec<&'a Character> {
+    let ends_word = |character: &Character| {
+        clear_words
+            .iter()
+            .any(|word| character.frames.contains(&(word.frames.end - 1)))
+    };
+    let starts_word = |character: &Character| {
+        clear_words
+            .iter()
+            .any(|word| character.frames.contains(&word.frames.start))
+    };
     let previous = characters
         .iter()
         .rfind(|character| character.frames.end <= frames.start)
-        .filter(|character| frames.start - character.frames.end <= MAX_ADJACENT_FRAME_GAP);
+        .filter(|character| frames.start - character.frames.end <= MAX_ADJACENT_FRAME_GAP)
+        .filter(|character| !ends_word(character));
     let next = characters
         .iter()
         .find(|character| character.frames.start >= frames.end)
-        .filter(|character| character.frames.start - frames.end <= MAX_ADJACENT_FRAME_GAP);
-    previous.into_iter().chain(next)
+        .filter(|character| character.frames.start - frames.end <= MAX_ADJACENT_FRAME_GAP)
+        .filter(|character| !starts_word(character));
+    previous.into_iter().chain(next).collect()
 }

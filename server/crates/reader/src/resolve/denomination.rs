@@ -8,21 +8,26 @@ use crate::lexicon::{Meaning, UnitForm};
 use crate::region::Baseline;
 use crate::side::{Shape, Side, Token};
 
-const MIN_VALUE_VOTES: f32 = 0.6;
+const MIN_VALUE_VOTES: f32 = 0.48;
 const MIN_VALUE_RATIO: f32 = 1.5;
 pub const MIN_UNIT_VOTES: f32 = 0.5;
+const MIN_SUBUNIT_VOTES: f32 = 0.1;
+const MIN_SYMBOL_VOTES: f32 = 0.2;
+const MIN_SYMBOL_RATIO: f32 = 1.5;
 /// The weight of a number that has a unit beside it.
 const PAIR_WEIGHT: f32 = 2.0;
-const SYMBOL_PAIR_WEIGHT: f32 = 1.0;
+const SYMBOL_PAIR_WEIGHT: f32 = 1.5;
 const NUMBER_WORD_WEIGHT: f32 = 1.0;
 /// The vote for a value of 1 that a unit in the singular casts.
-const SINGULAR_WEIGHT: f32 = 0.4;
+const SINGULAR_WEIGHT: f32 = 0.22;
+/// Several windows cover the numeral of a coin, so each counts for less.
+const COIN_NUMERAL_WEIGHT: f32 = 0.55;
 /// A numeral without a unit has full weight from this height; a smaller one has less.
 const LARGE_COIN_NUMERAL_HEIGHT: f32 = 0.5;
 const LARGE_BANKNOTE_NUMERAL_HEIGHT: f32 = 0.22;
 /// Ornaments are often read as one digit.
 const SINGLE_DIGIT_FACTOR: f32 = 0.5;
-const IRREGULAR_VALUE_FACTOR: f32 = 0.6;
+const IRREGULAR_VALUE_FACTOR: f32 = 0.4;
 const UNISSUED_VALUE_FACTOR: f32 = 0.1;
 const MAX_COIN_VALUE: f64 = 250_000.0;
 
@@ -32,6 +37,13 @@ pub struct DenominationVotes {
     pub units: Votes<&'static Unit>,
     /// Units read only as a sign or an abbreviation, which many units share.
     pub symbols: Votes<&'static Unit>,
+}
+
+/// A token read as a unit. A token has one for each unit with that spelling.
+struct UnitToken<'a> {
+    token: &'a Token,
+    unit: &'static Unit,
+    form: UnitForm,
 }
 
 pub fn collect_denomination_votes(sides: &[Side]) -> DenominationVotes {
@@ -44,70 +56,64 @@ pub fn collect_denomination_votes(sides: &[Side]) -> DenominationVotes {
         let numbers = list_numbers(side);
         let units = list_units(side);
         for number in &numbers {
-            let pair_weights = units
-                .iter()
-                .map(|&(token, _, form)| weigh_pair(number, token, form));
-            votes.values.add_vote(
-                number.value,
-                pair_weights.fold(weigh_number(number, side.shape), f32::max),
-            );
+            let pair_weights = units.iter().map(|unit| weigh_pair(number, unit));
+            let weight = pair_weights.fold(weigh_number(number, side.shape), f32::max);
+            votes.values.add_vote(number.value, weight);
         }
-        for &(token, unit, form) in &units {
-            let pair_weight = numbers
-                .iter()
-                .map(|number| weigh_pair(number, token, form))
-                .fold(0.0, f32::max);
+        for unit_token @ &UnitToken { token, unit, form } in &units {
+            let pair_weights = numbers.iter().map(|number| weigh_pair(number, unit_token));
+            let weight = pair_weights.fold(0.0, f32::max);
             match form {
-                UnitForm::Symbol => votes.symbols.add_vote(unit, pair_weight),
+                UnitForm::Symbol => votes.symbols.add_vote(unit, weight),
                 _ => votes
                     .units
-                    .add_vote(unit, pair_weight.max(token.confidence.powi(2))),
+                    .add_vote(unit, weight.max(token.confidence.powi(2))),
             }
         }
-        let singulars = units
-            .iter()
-            .filter(|(_, _, form)| *form == UnitForm::Singular);
-        votes.values.add_vote(
-            1.0,
-            SINGULAR_WEIGHT
-                * singulars
-                    .map(|(token, ..)| token.confidence)
-                    .fold(0.0, f32::max),
-        );
+        let singular_confidence = measure_form(&units, UnitForm::Singular)
+            * (1.0 - measure_form(&units, UnitForm::Plural));
+        votes
+            .values
+            .add_vote(1.0, SINGULAR_WEIGHT * singular_confidence);
     }
     votes
 }
 
-fn list_units(side: &Side) -> Vec<(&Token, &'static Unit, UnitForm)> {
+fn list_units(side: &Side) -> Vec<UnitToken<'_>> {
     let mut units = Vec::new();
     for token in &side.tokens {
         for meaning in &token.phrase.meanings {
             if let Meaning::Unit(unit, form) = *meaning {
-                units.push((token, unit, form));
+                units.push(UnitToken { token, unit, form });
             }
         }
     }
     units
 }
 
-fn weigh_pair(number: &Number, unit_token: &Token, form: UnitForm) -> f32 {
-    if !number.agrees_with_unit(unit_token, form) {
-        return 0.0;
-    }
+/// Returns the confidence of the best unit that is in `form`.
+fn measure_form(units: &[UnitToken], form: UnitForm) -> f32 {
+    units
+        .iter()
+        .filter(|unit| unit.form == form)
+        .map(|unit| unit.token.confidence)
+        .fold(0.0, f32::max)
+}
+
+fn weigh_pair(number: &Number, &UnitToken { token, unit, form }: &UnitToken) -> f32 {
     let weight = if form == UnitForm::Symbol {
         SYMBOL_PAIR_WEIGHT
     } else {
         PAIR_WEIGHT
     };
-    let confidence = combine_confidences(number.confidence, unit_token.confidence);
+    let confidence = combine_confidences(number.confidence, token.confidence);
     // Adjacency makes a short word credible, but does not tell which digits a numeral has.
-    weight
-        * confidence.powi(2)
-        * if number.is_numeral() {
-            number.confidence
-        } else {
-            confidence
-        }
+    let number_confidence = if number.is_numeral() {
+        number.confidence.powi(2)
+    } else {
+        confidence
+    };
+    weight * number.measure_agreement(token, unit, form) * confidence.powi(2) * number_confidence
 }
 
 fn weigh_number(number: &Number, shape: Shape) -> f32 {
@@ -115,10 +121,9 @@ fn weigh_number(number: &Number, shape: Shape) -> f32 {
         return NUMBER_WORD_WEIGHT * number.confidence.powi(4);
     }
     let region = number.tokens[0].region;
-    let large_height = if shape == Shape::Round {
-        LARGE_COIN_NUMERAL_HEIGHT
-    } else {
-        LARGE_BANKNOTE_NUMERAL_HEIGHT
+    let (weight, large_height) = match shape {
+        Shape::Round => (COIN_NUMERAL_WEIGHT, LARGE_COIN_NUMERAL_HEIGHT),
+        _ => (1.0, LARGE_BANKNOTE_NUMERAL_HEIGHT),
     };
     let size_factor = (region.height / large_height).min(1.0).powi(2);
     let digit_factor = match (number.value < 10.0, region.baseline) {
@@ -126,7 +131,12 @@ fn weigh_number(number: &Number, shape: Shape) -> f32 {
         (true, Baseline::Straight) => SINGLE_DIGIT_FACTOR,
         (true, _) => 0.0,
     };
-    number.confidence.powi(2) * size_factor * digit_factor
+    let value_factor = if is_regular_value(number.value) {
+        1.0
+    } else {
+        IRREGULAR_VALUE_FACTOR
+    };
+    weight * number.confidence.powi(2) * size_factor * digit_factor * value_factor
 }
 
 /// Whether `currency` has a piece of this shape and face value.
@@ -151,33 +161,36 @@ pub fn is_issued(currency: &Currency, shape: Shape, value: f64) -> bool {
 }
 
 impl DenominationVotes {
+    pub fn has_unit_word(&self) -> bool {
+        self.units.select_winner(MIN_UNIT_VOTES, 1.0).is_some()
+    }
+
     /// Returns the inscribed unit, among those of `currencies`.
     pub fn select_unit(&self, currencies: &[&Currency]) -> Option<&'static Unit> {
         let weigh_unit =
             |unit: &Unit| f32::from(currencies.iter().any(|currency| currency.unit == unit.id));
+        let units = self.units.scale_totals(weigh_unit);
         // Units that share a spelling tie, and the first in units.json wins.
-        self.units
-            .scale_totals(weigh_unit)
-            .select_winner(MIN_UNIT_VOTES, 1.0)
-            .or_else(|| {
-                self.symbols
-                    .scale_totals(weigh_unit)
-                    .select_winner(0.15, 1.5)
-            })
+        let Some(unit) = units.select_winner(MIN_UNIT_VOTES, 1.0) else {
+            let symbols = self.symbols.scale_totals(weigh_unit);
+            return symbols.select_winner(MIN_SYMBOL_VOTES, MIN_SYMBOL_RATIO);
+        };
+        let subunits = units.scale_totals(|other| f32::from(other.is_part_of(unit)));
+        subunits
+            .select_winner(MIN_SUBUNIT_VOTES, 1.0)
+            .or(Some(unit))
     }
 
     /// Returns the face value, preferring one that was issued in one of `currencies`.
     pub fn select_value(&self, currencies: &[&Currency], shape: Shape) -> Option<f64> {
         let get_prior = |value: f64| {
-            if !currencies
+            let is_plausible = currencies
                 .iter()
-                .any(|currency| is_issued(currency, shape, value))
-            {
-                UNISSUED_VALUE_FACTOR
-            } else if is_regular_value(value) || value == 25.0 {
+                .any(|currency| is_issued(currency, shape, value));
+            if is_plausible {
                 1.0
             } else {
-                IRREGULAR_VALUE_FACTOR
+                UNISSUED_VALUE_FACTOR
             }
         };
         self.values

@@ -16,7 +16,7 @@ const MATCHING_UNIT_FACTOR: f32 = 1.5;
 /// Applied to an issuer that used none of the inscribed units.
 const FOREIGN_UNIT_FACTOR: f32 = 0.6;
 /// A unit identifies the issuer only when it is read this well.
-const MIN_IDENTIFYING_UNIT_VOTES: f32 = 0.95;
+const MIN_IDENTIFYING_UNIT_VOTES: f32 = 0.65;
 
 pub fn select_issuer(sides: &[Side], unit_votes: &Votes<&'static Unit>) -> Option<&'static str> {
     let units: Vec<&Unit> = unit_votes
@@ -63,9 +63,20 @@ fn collect_issuer_votes(sides: &[Side]) -> Votes<&'static str> {
     votes
 }
 
-/// Returns the issuer that the inscribed unit implies: its only user in `year`, or its main one.
-pub fn infer_issuer(unit_votes: &Votes<&'static Unit>, year: Option<i32>) -> Option<&'static str> {
-    let unit = unit_votes.select_winner(MIN_IDENTIFYING_UNIT_VOTES, MIN_ISSUER_RATIO)?;
+/// Returns the issuer that an inscribed unit implies: its only user in `year`, or its main one.
+pub fn infer_issuer(sides: &[Side], year: Option<i32>) -> Option<&'static str> {
+    let mut votes = Votes::new();
+    for token in sides.iter().flat_map(|side| &side.tokens) {
+        if let [Meaning::Unit(unit, _)] = token.phrase.meanings[..]
+            && let Some(code) = find_unit_issuer(unit, year)
+        {
+            votes.add_vote(code, token.confidence.powi(2));
+        }
+    }
+    votes.select_winner(MIN_IDENTIFYING_UNIT_VOTES, MIN_ISSUER_RATIO)
+}
+
+fn find_unit_issuer(unit: &'static Unit, year: Option<i32>) -> Option<&'static str> {
     let users: Vec<&str> = CURRENCIES
         .iter()
         .filter(|(_, currencies)| {

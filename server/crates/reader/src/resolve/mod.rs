@@ -4,6 +4,8 @@
 mod denomination;
 mod issuer;
 mod numbers;
+#[cfg(test)]
+mod tests;
 mod votes;
 mod year;
 
@@ -17,6 +19,7 @@ use issuer::{infer_issuer, select_issuer};
 use year::{collect_year_votes, select_year};
 
 const MIN_TOPIC_CONFIDENCE: f32 = 0.9;
+const MIN_BANKNOTE_SIGN_COUNT: usize = 2;
 
 #[derive(Debug, Default, PartialEq)]
 pub struct Fields {
@@ -33,26 +36,35 @@ pub fn resolve_side(side: &Side) -> Fields {
 
 /// Returns empty fields unless the text shows that the object is a coin, a banknote or a medal.
 pub fn resolve_fields(sides: &[Side]) -> Fields {
+    let sides: &[Side] = &sides
+        .iter()
+        .map(Side::discount_overlaps)
+        .collect::<Vec<_>>();
     let shape = resolve_shape(sides);
     let votes = collect_denomination_votes(sides);
     let named_issuer = select_issuer(sides, &votes.units);
+    let year_votes = collect_year_votes(sides, named_issuer);
+    let max_year = Utc::now().year();
 
     // Each resolved field narrows the currencies that the next one is checked against.
-    let mut currencies: Vec<&Currency> = match named_issuer {
-        Some(code) => list_currencies(code).iter().collect(),
-        None => CURRENCIES.values().flatten().collect(),
-    };
+    let mut currencies: Vec<&Currency> = CURRENCIES.values().flatten().collect();
+    let issuer = named_issuer
+        .or_else(|| infer_issuer(sides, select_year(&year_votes, &currencies, max_year)));
+    if let Some(code) = issuer {
+        currencies = list_currencies(code).iter().collect();
+    }
     let inscribed_unit = votes.select_unit(&currencies);
-    currencies.retain(|currency| inscribed_unit.is_none_or(|unit| unit.id == currency.unit));
+    currencies.retain(|currency| {
+        inscribed_unit
+            .is_none_or(|unit| unit.id == currency.unit || currency.get_unit().is_part_of(unit))
+    });
     let value = votes.select_value(&currencies, shape);
-    let year_votes = collect_year_votes(sides, named_issuer)
-        .scale_totals(|year| f32::from(Some(f64::from(year)) != value));
-    let year = select_year(&year_votes, &currencies, Utc::now().year());
+    let year_votes = year_votes.scale_totals(|year| f32::from(Some(f64::from(year)) != value));
+    let year = select_year(&year_votes, &currencies, max_year);
     currencies.retain(|currency| year.is_none_or(|year| currency.includes_year(year)));
     currencies.retain(|currency| value.is_some_and(|value| is_issued(currency, shape, value)));
+    let unit = find_only_unit(&currencies).or(inscribed_unit);
 
-    let issuer = named_issuer.or_else(|| infer_issuer(&votes.units, year));
-    let unit = inscribed_unit.or_else(|| find_only_unit(&currencies));
     let has_denomination = value.is_some() && inscribed_unit.is_some();
     let is_medal = !has_denomination && has_topic(sides, Topic::Medal);
     let piece_type = match shape {
@@ -61,9 +73,18 @@ pub fn resolve_fields(sides: &[Side]) -> Fields {
         Shape::Rectangular => Some(PieceType::Banknote),
         Shape::Unknown => None,
     };
-    let is_piece = issuer.is_some()
-        || has_denomination
-        || (shape == Shape::Round && (year.is_some() || is_medal));
+    let is_piece = if shape == Shape::Round {
+        issuer.is_some() || has_denomination || year.is_some() || is_medal
+    } else {
+        // Any printed paper may name a country or show a number.
+        let signs = [
+            named_issuer.is_some(),
+            votes.has_unit_word(),
+            value.is_some(),
+            has_topic(sides, Topic::Banknote),
+        ];
+        signs.into_iter().filter(|&is_present| is_present).count() >= MIN_BANKNOTE_SIGN_COUNT
+    };
     if is_piece {
         Fields {
             piece_type,

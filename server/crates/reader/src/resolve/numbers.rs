@@ -1,12 +1,13 @@
 //! Finds the numbers on a side, in digits or words, and the unit beside each.
 
-use crate::lexicon::data::Topic;
+use crate::lexicon::data::{Topic, Unit};
 use crate::lexicon::numerals::is_face_value;
 use crate::lexicon::{Meaning, UnitForm};
 use crate::side::{Side, Token};
 
 /// How much more often two tokens are adjacent when both are really inscribed than by chance.
 const ADJACENCY_LIKELIHOOD_RATIO: f32 = 25.0;
+const LEADING_UNIT_AGREEMENT: f32 = 0.3;
 const MAX_WORD_COUNT: usize = 4;
 const MIN_MULTIPLIER: f64 = 100.0;
 
@@ -14,13 +15,15 @@ const MIN_MULTIPLIER: f64 = 100.0;
 pub struct Number<'a> {
     pub value: f64,
     pub confidence: f32,
+    /// `None` for a numeral.
+    pub language: Option<&'static str>,
     /// One numeral, or the number words in reading order.
     pub tokens: Vec<&'a Token>,
 }
 
 impl<'a> Number<'a> {
     pub fn is_numeral(&self) -> bool {
-        self.tokens[0].phrase.get_numeral().is_some()
+        self.language.is_none()
     }
 
     pub fn is_followed_by(&self, token: &Token) -> bool {
@@ -29,18 +32,28 @@ impl<'a> Number<'a> {
             .is_some_and(|last| last.is_before(token) || last.is_above(token))
     }
 
-    /// Whether `token`, a unit in the given form, is placed and inflected to go with this number.
-    pub fn agrees_with_unit(&self, token: &Token, form: UnitForm) -> bool {
+    /// Returns how usual it is for `token`, a unit in the given form, to be placed and inflected as
+    /// it is beside this number, from 0 to 1.
+    pub fn measure_agreement(&self, token: &Token, unit: &Unit, form: UnitForm) -> f32 {
         let first = self.tokens[0];
-        let is_adjacent =
-            self.is_followed_by(token) || token.is_before(first) || token.is_above(first);
         match form {
-            UnitForm::Symbol => {
-                self.is_numeral() && (first.is_before(token) || token.is_before(first))
+            UnitForm::Symbol => f32::from(
+                self.is_numeral()
+                    && (first.is_before(token)
+                        || token.is_before(first)
+                        || first.is_mirrored_by(token)),
+            ),
+            // The converse is allowed: a plural whose last letter is illegible reads as a singular.
+            UnitForm::Plural if self.value <= 1.0 => 0.0,
+            _ if self
+                .language
+                .is_some_and(|language| !unit.is_counted_in(language)) =>
+            {
+                0.0
             }
-            UnitForm::Plural => is_adjacent && self.value > 1.0,
-            // A plural whose last letter is illegible reads as the singular.
-            UnitForm::Singular | UnitForm::Invariant => is_adjacent,
+            _ if self.is_followed_by(token) => 1.0,
+            _ if token.is_before(first) || token.is_above(first) => LEADING_UNIT_AGREEMENT,
+            _ => 0.0,
         }
     }
 
@@ -74,15 +87,16 @@ pub fn list_numbers(side: &Side) -> Vec<Number<'_>> {
     for token in &side.tokens {
         let mut readings = Vec::new();
         for meaning in &token.phrase.meanings {
-            let start_number = |value| Number {
+            let start_number = |value, language| Number {
                 value,
+                language,
                 confidence: token.confidence,
                 tokens: vec![token],
             };
             match *meaning {
-                Meaning::Numeral(value) => readings.push(start_number(value)),
+                Meaning::Numeral(value) => readings.push(start_number(value, None)),
                 Meaning::NumberWord { language, value } => {
-                    extend_number(start_number(value), language, side, &mut readings)
+                    extend_number(start_number(value, Some(language)), side, &mut readings)
                 }
                 _ => {}
             }
@@ -108,6 +122,17 @@ pub fn list_numbers(side: &Side) -> Vec<Number<'_>> {
 
 /// Returns the probability that `number` is part of a longer inscription, or a weight or an age.
 fn measure_doubt(number: &Number, numbers: &[Number], side: &Side) -> f32 {
+    // CENT is the French for 100 only before another unit.
+    if let [word] = number.tokens[..]
+        && word.phrase.is_unit_word()
+    {
+        let units = side.tokens.iter().filter(|token| {
+            token.phrase.is_unit_word()
+                && number.is_followed_by(token)
+                && !token.overlaps_token(word)
+        });
+        return 1.0 - units.map(|token| token.confidence).fold(0.0, f32::max);
+    }
     let longer_numbers = numbers
         .iter()
         .filter(|other| number.is_part_of(other))
@@ -121,16 +146,11 @@ fn measure_doubt(number: &Number, numbers: &[Number], side: &Side) -> f32 {
         .fold(0.0, f32::max)
 }
 
-/// Adds `number` to `output`, and every longer number that the following words of `language` make.
-fn extend_number<'a>(
-    number: Number<'a>,
-    language: &str,
-    side: &'a Side,
-    output: &mut Vec<Number<'a>>,
-) {
+/// Adds `number` to `output`, and every longer number that the following words make.
+fn extend_number<'a>(number: Number<'a>, side: &'a Side, output: &mut Vec<Number<'a>>) {
     for token in &side.tokens {
-        if let Some(value) =
-            find_word_value(token, language).and_then(|next| append_value(number.value, next))
+        if let Some(value) = find_word_value(token, number.language)
+            .and_then(|next| append_value(number.value, next))
             && number.tokens.len() < MAX_WORD_COUNT
             && number.is_followed_by(token)
         {
@@ -141,8 +161,8 @@ fn extend_number<'a>(
                     value,
                     confidence,
                     tokens,
+                    ..number
                 },
-                language,
                 side,
                 output,
             );
@@ -151,13 +171,15 @@ fn extend_number<'a>(
     output.push(number);
 }
 
-fn find_word_value(token: &Token, expected_language: &str) -> Option<f64> {
+fn find_word_value(token: &Token, expected_language: Option<&str>) -> Option<f64> {
     token
         .phrase
         .meanings
         .iter()
         .find_map(|meaning| match *meaning {
-            Meaning::NumberWord { language, value } if language == expected_language => Some(value),
+            Meaning::NumberWord { language, value } if Some(language) == expected_language => {
+                Some(value)
+            }
             _ => None,
         })
 }

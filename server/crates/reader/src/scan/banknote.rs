@@ -1,8 +1,10 @@
 //! Scans a banknote, or a photo in which no outline was found.
 
+use std::f32::consts::{FRAC_PI_2, PI};
+
 use super::Scanner;
-use super::follow_up::list_date_crops;
-use super::orientation::align_region;
+use super::follow_up::{list_date_crops, list_month_crops, list_title_crops, list_value_crops};
+use super::orientation::{align_region, is_crosswise, orient_line};
 use super::scanner::Line;
 use crate::ReaderError;
 use crate::region::{Point, Region};
@@ -15,6 +17,8 @@ const NUMERAL_DETECTOR_EDGE: u32 = 480;
 const MAX_LINE_COUNT: usize = 48;
 /// The number of lines that are read both ways to find which way is up.
 const PROBE_LINE_COUNT: usize = 4;
+/// A known word of this length cannot be upside down.
+const MIN_DECISIVE_WORD_LENGTH: f32 = 7.5;
 const MIN_NUMERAL_HEIGHT: f32 = 0.1;
 /// Distance of the centre from the edge, and height.
 const BORDER_ROWS: [(f32, f32); 2] = [(0.2, 0.28), (0.36, 0.28)];
@@ -24,58 +28,104 @@ const CORNER_MARGIN: f32 = 0.07;
 
 pub fn scan_banknote(mut scanner: Scanner) -> Result<Side, ReaderError> {
     let bounds = scanner.canvas.get_bounds();
-    let regions = scanner.detect_lines(bounds, DETECTOR_EDGE)?;
-    let (lines, blocks): (Vec<Region>, Vec<Region>) = regions
-        .into_iter()
-        .take(MAX_LINE_COUNT)
-        .partition(Region::is_elongated);
-    let (horizontal, vertical): (Vec<Region>, Vec<Region>) = lines
-        .iter()
-        .map(|line| line.pad_width(0.3 * line.height))
-        .partition(|line| line.angle.tan().abs() <= 1.0);
-    let vertical: Vec<Region> = vertical
-        .into_iter()
-        .map(|line| {
-            if line.angle < 0.0 {
-                line.reverse_direction()
-            } else {
-                line
-            }
-        })
-        .collect();
-
-    let horizontal = read_parallel_lines(&mut scanner, &horizontal)?;
-    let vertical = read_parallel_lines(&mut scanner, &vertical)?;
-    let mut angles = vec![horizontal.first().map_or(0.0, |line| line.region.angle)];
-    angles.extend(vertical.first().map(|line| line.region.angle));
-    let align_blocks = |blocks: Vec<Region>| -> Vec<Region> {
-        let large_blocks = blocks
+    let regions = detect_regions(&scanner, DETECTOR_EDGE)?;
+    let directions = Directions {
+        horizontal: probe_direction(&mut scanner, &regions, 0.0)?,
+        vertical: probe_direction(&mut scanner, &regions, -FRAC_PI_2)?,
+    };
+    scanner.read_regions(
+        regions
             .iter()
-            .filter(|block| block.height >= MIN_NUMERAL_HEIGHT);
-        large_blocks
-            .flat_map(|block| angles.iter().map(|&angle| align_region(block, angle)))
-            .collect()
-    };
-    scanner.read_regions(align_blocks(blocks))?;
-    scanner.read_regions(list_date_crops(&scanner.side.tokens))?;
+            .flat_map(|region| directions.orient_region(region)),
+    )?;
 
-    let is_incomplete = |side: &Side| {
-        let fields = resolve_side(side);
-        fields.value.is_none() || fields.unit.is_none() || fields.issuer.is_none()
-    };
     if is_incomplete(&scanner.side) {
-        scanner.read_regions(align_blocks(
-            scanner.detect_lines(bounds, NUMERAL_DETECTOR_EDGE)?,
-        ))?;
+        let regions = detect_regions(&scanner, NUMERAL_DETECTOR_EDGE)?;
+        let large_regions = regions
+            .iter()
+            .filter(|region| region.height >= MIN_NUMERAL_HEIGHT);
+        scanner.read_regions(large_regions.flat_map(|region| directions.orient_region(region)))?;
     }
     if is_incomplete(&scanner.side) {
+        let windows = list_border_windows(bounds).into_iter();
         scanner.read_regions(
-            list_border_windows(bounds)
-                .into_iter()
-                .map(|window| window.rotate_about_origin(angles[0])),
+            windows.map(|window| window.rotate_about_origin(directions.horizontal)),
         )?;
     }
+    let fields = resolve_side(&scanner.side);
+    if fields.value.is_none() {
+        scanner.read_regions(list_value_crops(&scanner.side.tokens))?;
+    }
+    if fields.issuer.is_none() {
+        scanner.read_regions(list_title_crops(&scanner.side.tokens))?;
+    }
+    scanner.read_regions(list_month_crops(&scanner.side.tokens))?;
+    scanner.read_regions(list_date_crops(&scanner.side.tokens))?;
     Ok(scanner.side)
+}
+
+/// Many banknotes have no date on their face, so a missing year starts no further pass.
+fn is_incomplete(side: &Side) -> bool {
+    let fields = resolve_side(side);
+    fields.value.is_none() || fields.unit.is_none() || fields.issuer.is_none()
+}
+
+fn detect_regions(scanner: &Scanner, input_edge: u32) -> Result<Vec<Region>, ReaderError> {
+    let mut regions = scanner.detect_lines(scanner.canvas.get_bounds(), input_edge)?;
+    regions.truncate(MAX_LINE_COUNT);
+    Ok(regions)
+}
+
+/// Returns `angle` or its opposite: the one at which the largest lines along it are more legible.
+fn probe_direction(
+    scanner: &mut Scanner,
+    regions: &[Region],
+    angle: f32,
+) -> Result<f32, ReaderError> {
+    let probes = regions
+        .iter()
+        .filter(|region| region.is_elongated() && !is_crosswise(region, angle))
+        .take(PROBE_LINE_COUNT);
+    let recognize_probes =
+        |angle| scanner.recognize_lines(probes.clone().map(|probe| orient_line(probe, angle)));
+    let sum_legibility = |lines: &[Line]| lines.iter().map(|line| line.legibility).sum::<f32>();
+
+    let forward = recognize_probes(angle)?;
+    let has_long_word = forward.iter().flat_map(|line| &line.tokens).any(|token| {
+        token.count_legible_symbols() >= MIN_DECISIVE_WORD_LENGTH
+            && token.phrase.get_numeral().is_none()
+    });
+    let reversed = if has_long_word {
+        Vec::new()
+    } else {
+        recognize_probes(angle + PI)?
+    };
+    let is_reversed = sum_legibility(&reversed) > sum_legibility(&forward);
+    scanner.keep_lines(if is_reversed { &reversed } else { &forward });
+    Ok(if is_reversed { angle + PI } else { angle })
+}
+
+/// The reading directions of the text that is horizontal and vertical in the image.
+struct Directions {
+    horizontal: f32,
+    vertical: f32,
+}
+
+impl Directions {
+    /// Returns `region` in each direction in which it may be read.
+    fn orient_region(&self, region: &Region) -> Vec<Region> {
+        let angles = [self.horizontal, self.vertical].into_iter();
+        if region.is_elongated() {
+            angles
+                .filter(|&angle| !is_crosswise(region, angle))
+                .map(|angle| orient_line(region, angle))
+                .collect()
+        } else if region.height >= MIN_NUMERAL_HEIGHT {
+            angles.map(|angle| align_region(region, angle)).collect()
+        } else {
+            Vec::new()
+        }
+    }
 }
 
 /// Returns windows on the corners and along the top and the bottom, where ornate lettering hides
@@ -98,28 +148,4 @@ fn list_border_windows(bounds: Region) -> Vec<Region> {
         }
     }
     windows
-}
-
-/// Reads all `regions` in the direction in which the first few are more legible, and returns those.
-fn read_parallel_lines(
-    scanner: &mut Scanner,
-    regions: &[Region],
-) -> Result<Vec<Line>, ReaderError> {
-    let (probes, others) = regions.split_at(regions.len().min(PROBE_LINE_COUNT));
-    let (forward, reversed): (Vec<Line>, Vec<Line>) = scanner
-        .recognize_both_directions(probes)?
-        .into_iter()
-        .unzip();
-    let sum_legibility = |lines: &[Line]| lines.iter().map(|line| line.legibility).sum::<f32>();
-    let is_reversed = sum_legibility(&reversed) > sum_legibility(&forward);
-    let lines = if is_reversed { reversed } else { forward };
-    scanner.keep_lines(&lines);
-    scanner.read_regions(others.iter().map(|&region| {
-        if is_reversed {
-            region.reverse_direction()
-        } else {
-            region
-        }
-    }))?;
-    Ok(lines)
 }

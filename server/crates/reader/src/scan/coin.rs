@@ -1,10 +1,17 @@
 //! Scans a coin whose rim is the inscribed circle of its image. Each pass after the first few runs
 //! only while a field is missing.
 
+use std::cmp::max_by;
+
 use super::Scanner;
-use super::coin_layout::*;
+use super::coin_layout::{
+    extend_to_circle, list_central_value_windows, list_date_arcs, list_field_rows, list_inner_arcs,
+    list_offset_value_windows, list_rim_arcs, list_split_date_windows, list_sweep_windows,
+};
 use super::follow_up::{list_date_crops, list_value_crops};
-use super::orientation::{align_region, estimate_rim_rotation, is_on_rim, measure_field_rotation};
+use super::orientation::{
+    align_region, estimate_mean_rotation, is_on_rim, measure_field_rotation, orient_line,
+};
 use super::scanner::Line;
 use crate::ReaderError;
 use crate::region::{Region, measure_angle_difference};
@@ -19,29 +26,62 @@ const MAX_RIM_BOX_WIDTH: f32 = 0.8;
 const MIN_LINE_HEIGHT: f32 = 0.07;
 /// The detector finds fewer lines on a coin that is rotated further.
 const MAX_DETECTOR_ROTATION: f32 = 20_f32.to_radians();
+/// The rim gives only a rough rotation, and most photos are upright.
+const MAX_IGNORED_ROTATION: f32 = 25_f32.to_radians();
+/// For a coin on which nothing was read.
+const TRIAL_ROTATIONS: [f32; 2] = [120_f32.to_radians(), 240_f32.to_radians()];
 
 pub fn scan_coin(mut scanner: Scanner) -> Result<Side, ReaderError> {
-    scanner.read_regions(list_rim_arcs(RIM_BAND))?;
+    read_rim(&mut scanner)?;
     let mut blocks = read_field(&mut scanner, 0.0)?;
     scanner.read_regions(list_date_crops(&scanner.side.tokens))?;
 
     let mut rotation = find_rotation(&mut scanner)?;
     if measure_angle_difference(rotation, 0.0) > MAX_DETECTOR_ROTATION {
         blocks = read_field(&mut scanner, rotation)?;
-        rotation = measure_field_rotation(&scanner.side.tokens).unwrap_or(rotation);
+        rotation = measure_field_rotation(&scanner.side).unwrap_or(rotation);
     }
-    let rotate_region = |region: Region| region.rotate_about_origin(rotation);
     scanner.read_regions(blocks.iter().map(|block| align_region(block, rotation)))?;
-    scanner.read_regions(list_central_value_windows().map(rotate_region))?;
-    scanner.read_regions(list_date_arcs().map(rotate_region))?;
+    read_usual_regions(&mut scanner, rotation)?;
+    read_unusual_regions(&mut scanner, rotation)?;
+    if measure_field_rotation(&scanner.side).is_none() {
+        read_as_upright(&mut scanner)?;
+    }
+    if resolve_side(&scanner.side).year.is_none() {
+        scanner.read_regions(list_date_crops(&scanner.side.tokens))?;
+    }
+    Ok(scanner.side)
+}
 
+/// Reads the rim in arcs, then in one strip around the most legible arc, which cuts no word.
+fn read_rim(scanner: &mut Scanner) -> Result<(), ReaderError> {
+    let arcs = scanner.recognize_lines(list_rim_arcs())?;
+    scanner.keep_lines(&arcs);
+    let best_arc = arcs
+        .iter()
+        .max_by(|a, b| a.legibility.total_cmp(&b.legibility));
+    scanner.read_regions(best_arc.map(|arc| extend_to_circle(arc.region)))
+}
+
+fn read_usual_regions(scanner: &mut Scanner, rotation: f32) -> Result<(), ReaderError> {
+    let regions = list_central_value_windows().chain(list_date_arcs());
+    scanner.read_regions(regions.map(|region| region.rotate_about_origin(rotation)))
+}
+
+fn read_unusual_regions(scanner: &mut Scanner, rotation: f32) -> Result<(), ReaderError> {
+    let rotate_region = |region: Region| region.rotate_about_origin(rotation);
     let fields = resolve_side(&scanner.side);
-    if fields.value.is_none() || fields.unit.is_none() || fields.year.is_none() {
-        scanner.read_regions(list_field_rows().map(rotate_region))?;
-        scanner.read_regions(list_rim_arcs(INNER_BAND).take(2).map(rotate_region))?;
+    let is_plain_obverse =
+        fields.issuer.is_some() && fields.year.is_some() && fields.value.is_none();
+    if fields.unit.is_none() && !is_plain_obverse {
+        scanner.read_regions(
+            list_field_rows()
+                .chain(list_inner_arcs())
+                .map(rotate_region),
+        )?;
     }
     if resolve_side(&scanner.side).value.is_none() {
-        scanner.read_regions(list_value_crops(&scanner.side.tokens))?;
+        scanner.read_regions(list_value_crops(&scanner.side.discount_overlaps().tokens))?;
     }
     if resolve_side(&scanner.side).value.is_none() {
         scanner.read_regions(list_offset_value_windows().map(rotate_region))?;
@@ -49,8 +89,17 @@ pub fn scan_coin(mut scanner: Scanner) -> Result<Side, ReaderError> {
     if resolve_side(&scanner.side).year.is_none() {
         scanner.read_regions(list_split_date_windows().map(rotate_region))?;
     }
-    scanner.read_regions(list_date_crops(&scanner.side.tokens))?;
-    Ok(scanner.side)
+    Ok(())
+}
+
+/// Guards against a rotation that was estimated from a partly read rim legend.
+fn read_as_upright(scanner: &mut Scanner) -> Result<(), ReaderError> {
+    read_usual_regions(scanner, 0.0)?;
+    let fields = resolve_side(&scanner.side);
+    if fields.unit.is_some() && fields.value.is_none() {
+        scanner.read_regions(list_offset_value_windows())?;
+    }
+    Ok(())
 }
 
 /// Reads the lines that the detector finds on the coin turned by `rotation`. Returns the boxes that
@@ -66,19 +115,17 @@ fn read_field(scanner: &mut Scanner, rotation: f32) -> Result<Vec<Region>, Reade
         })
         .take(MAX_LINE_COUNT)
         .partition(Region::is_elongated);
-    let lines: Vec<Region> = lines
-        .iter()
-        .map(|line| line.pad_width(0.3 * line.height))
-        .collect();
-    let lines: Vec<Line> = scanner
-        .recognize_both_directions(&lines)?
+    let forward =
+        scanner.recognize_lines(lines.iter().map(|line| orient_line(line, line.angle)))?;
+    let reversed =
+        scanner.recognize_lines(forward.iter().map(|line| line.region.reverse_direction()))?;
+    let lines: Vec<Line> = forward
         .into_iter()
+        .zip(reversed)
         .map(|(forward, reversed)| {
-            if reversed.legibility > forward.legibility {
-                reversed
-            } else {
-                forward
-            }
+            max_by(reversed, forward, |a, b| {
+                a.legibility.total_cmp(&b.legibility)
+            })
         })
         .collect();
     scanner.keep_lines(&lines);
@@ -86,12 +133,27 @@ fn read_field(scanner: &mut Scanner, rotation: f32) -> Result<Vec<Region>, Reade
 }
 
 fn find_rotation(scanner: &mut Scanner) -> Result<f32, ReaderError> {
-    let tokens = &scanner.side.tokens;
-    if let Some(rotation) = measure_field_rotation(tokens).or_else(|| estimate_rim_rotation(tokens))
-    {
+    if let Some(rotation) = measure_field_rotation(&scanner.side) {
         return Ok(rotation);
+    }
+    if let Some(rotation) = estimate_mean_rotation(&scanner.side.discount_overlaps().tokens) {
+        return Ok(snap_to_upright(rotation));
+    }
+    for trial_rotation in TRIAL_ROTATIONS {
+        read_field(scanner, trial_rotation)?;
+        if let Some(rotation) = measure_field_rotation(&scanner.side) {
+            return Ok(rotation);
+        }
     }
     let sweep = scanner.recognize_lines(list_sweep_windows())?;
     let tokens: Vec<_> = sweep.into_iter().flat_map(|line| line.tokens).collect();
-    Ok(estimate_rim_rotation(&tokens).unwrap_or(0.0))
+    Ok(estimate_mean_rotation(&tokens).map_or(0.0, snap_to_upright))
+}
+
+fn snap_to_upright(rotation: f32) -> f32 {
+    if rotation.abs() > MAX_IGNORED_ROTATION {
+        rotation
+    } else {
+        0.0
+    }
 }

@@ -8,12 +8,13 @@ use crate::region::{Point, Region};
 /// Inner and outer radius.
 type Band = (f32, f32);
 
-pub const RIM_BAND: Band = (0.68, 0.97);
+const RIM_BAND: Band = (0.68, 0.97);
 /// The second line of a legend, and the core of a bimetallic coin.
-pub const INNER_BAND: Band = (0.5, 0.78);
+const INNER_BAND: Band = (0.5, 0.78);
 /// Upside-down text in a strip disturbs the rest of it, so the rim is read in overlapping arcs.
 const RIM_ARC_COUNT: usize = 3;
 const RIM_ARC_SWEEP: f32 = 195_f32.to_radians();
+const CIRCLE_SWEEP: f32 = 400_f32.to_radians();
 
 const DATE_BANDS: [Band; 4] = [(0.67, 0.9), (0.68, 0.98), (0.77, 0.99), (0.55, 0.8)];
 const DATE_SWEEP: f32 = 75_f32.to_radians();
@@ -29,7 +30,8 @@ const CENTRAL_VALUE_WINDOWS: [Window; 6] = [
     (0.0, 0.0, 1.0, 0.7),
     (0.0, -0.1, 1.55, 1.05),
 ];
-const OFFSET_VALUE_WINDOWS: [Window; 8] = [
+const OFFSET_VALUE_WINDOWS: [Window; 9] = [
+    (0.0, -0.05, 1.8, 0.5),
     (-0.4, -0.1, 0.9, 1.25),
     (-0.35, -0.2, 0.8, 1.0),
     (0.35, -0.2, 1.0, 0.85),
@@ -48,14 +50,21 @@ const CREST_HALF_WIDTH: f32 = 0.3;
 const SWEEP_STEP_COUNT: usize = 12;
 const SWEEP_WINDOW: Window = (0.0, -0.15, 1.4, 1.0);
 
-/// Returns arcs that cover `band` in both reading directions.
-pub fn list_rim_arcs(band: Band) -> impl Iterator<Item = Region> {
-    list_rotations(RIM_ARC_COUNT).flat_map(move |bearing| {
-        [
-            Region::from_arc(band, bearing, RIM_ARC_SWEEP),
-            Region::from_arc(band, bearing + PI, RIM_ARC_SWEEP).reverse_direction(),
-        ]
-    })
+/// Returns arcs that cover the rim in both reading directions.
+pub fn list_rim_arcs() -> impl Iterator<Item = Region> {
+    list_rotations(RIM_ARC_COUNT)
+        .flat_map(|angle| create_opposite_arcs(RIM_BAND).map(|arc| arc.rotate_about_origin(angle)))
+}
+
+pub fn list_inner_arcs() -> impl Iterator<Item = Region> {
+    create_opposite_arcs(INNER_BAND).into_iter()
+}
+
+pub fn extend_to_circle(arc: Region) -> Region {
+    Region {
+        width: arc.center.norm() * CIRCLE_SWEEP,
+        ..arc
+    }
 }
 
 pub fn list_date_arcs() -> impl Iterator<Item = Region> {
@@ -96,6 +105,14 @@ pub fn list_field_rows() -> impl Iterator<Item = Region> {
 pub fn list_sweep_windows() -> impl Iterator<Item = Region> {
     list_rotations(SWEEP_STEP_COUNT)
         .map(|angle| convert_window(SWEEP_WINDOW).rotate_about_origin(angle))
+}
+
+/// Returns the top and the bottom arc of an upright coin, both read from left to right.
+fn create_opposite_arcs(band: Band) -> [Region; 2] {
+    [
+        Region::from_arc(band, 0.0, RIM_ARC_SWEEP),
+        Region::from_arc(band, PI, RIM_ARC_SWEEP).reverse_direction(),
+    ]
 }
 
 fn list_rotations(count: usize) -> impl Iterator<Item = f32> {

@@ -91,23 +91,6 @@ impl<'a> Scanner<'a> {
         Ok(())
     }
 
-    /// Recognises each region as given and upside down.
-    pub fn recognize_both_directions(
-        &self,
-        regions: &[Region],
-    ) -> Result<Vec<(Line, Line)>, ReaderError> {
-        regions
-            .par_iter()
-            .map(|&region| {
-                let (forward, reversed) = rayon::join(
-                    || self.recognize_line(region),
-                    || self.recognize_line(region.reverse_direction()),
-                );
-                Ok((forward?, reversed?))
-            })
-            .collect()
-    }
-
     pub fn keep_lines(&mut self, lines: &[Line]) {
         self.visited_regions
             .extend(lines.iter().map(|line| line.region));

@@ -7,12 +7,10 @@ import {
   toCents,
 } from './money';
 
-const amountArbitrary = fc
-  .bigInt(0n, 99_999_999_999_999n)
-  .map(cents => ({
-    cents,
-    amount: `${cents / 100n}.${String(cents % 100n).padStart(2, '0')}`,
-  }));
+const amountArbitrary = fc.bigInt(0n, 99_999_999_999_999n).map(cents => ({
+  cents,
+  amount: `${cents / 100n}.${String(cents % 100n).padStart(2, '0')}`,
+}));
 const languageArbitrary = fc.constantFrom('en', 'es');
 
 function assertForAmounts(predicate) {

@@ -44,7 +44,11 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           returnKeyType={inputProps.multiline ? 'default' : 'done'}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            trailing !== undefined && styles.inputBeforeControl,
+          ]}
           onFocus={() => setIsFocused(true)}
           onBlur={event => {
             setIsFocused(false);

@@ -42,6 +42,7 @@ export const useStyles = createStyles(colors => ({
     minWidth: 0,
     padding: spacing.sm,
   },
+  inputBeforeControl: { paddingRight: 0 },
   multilineInput: { minHeight: 96, textAlignVertical: 'top' },
   selectBox: { gap: spacing.xxs, paddingHorizontal: spacing.sm },
   selectValue: { flex: 1 },

@@ -46,13 +46,13 @@ export function AuthForm({
       }>
       <ScrollContent>
         <View style={styles.formHeader}>
-          <View style={styles.formTitles}>
-            <Text role="heading" variant="title">
+          <View style={styles.formTitleRow}>
+            <Logo size={56} />
+            <Text role="heading" variant="title" style={styles.formTitle}>
               {title}
             </Text>
-            <Text color="textSecondary">{subtitle}</Text>
           </View>
-          <Logo size={72} />
+          <Text color="textSecondary">{subtitle}</Text>
         </View>
         {errorMessage !== undefined && (
           <Banner tone="danger" message={errorMessage} />

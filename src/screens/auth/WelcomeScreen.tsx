@@ -15,7 +15,9 @@ import type { StackScreenProps } from '../../types/navigation';
 import { LANGUAGE_NAMES } from '../../utils/locale';
 import { useStyles } from './styles';
 
-const LOGO_HEIGHT_FRACTION = 0.27;
+/** The height of the texts and buttons. The rings, twice the logo, get the rest. */
+const BODY_HEIGHT = 310;
+const MIN_LOGO_SIZE = 96;
 
 export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
   const { t } = useTranslation();
@@ -25,9 +27,9 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
   const showError = useShowError();
   const endReason = useAppSelector(state => state.session.endReason);
   const otherLanguage = useLanguage() === 'es' ? 'en' : 'es';
-  const logoSize = Math.round(
-    useWindowDimensions().height * LOGO_HEIGHT_FRACTION,
-  );
+  const freeHeight =
+    useWindowDimensions().height - insets.top - insets.bottom - BODY_HEIGHT;
+  const logoSize = Math.max(MIN_LOGO_SIZE, Math.round(freeHeight / 2));
   return (
     <ScrollView
       bounces={false}
@@ -36,7 +38,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
         styles.welcomeContent,
         { paddingBottom: insets.bottom, paddingTop: insets.top },
       ]}>
-      <View style={styles.hero}>
+      <View style={[styles.hero, { minHeight: logoSize * 2 }]}>
         <View style={[styles.ring, styles.outerRing, { width: logoSize * 2 }]}>
           <Gradient />
         </View>

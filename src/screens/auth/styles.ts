@@ -13,7 +13,6 @@ export const useStyles = createStyles(colors => ({
     alignItems: 'center',
     flexGrow: 1,
     justifyContent: 'center',
-    paddingVertical: spacing.xl,
   },
   ring: {
     aspectRatio: 1,
@@ -34,12 +33,8 @@ export const useStyles = createStyles(colors => ({
     marginTop: -spacing.xxs,
     maxWidth: 230,
   },
-  formHeader: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingVertical: spacing.xs,
-  },
-  formTitles: { flex: 1, gap: spacing.xxs },
+  formHeader: { gap: spacing.xs },
+  formTitleRow: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
+  formTitle: { flex: 1 },
   formCard: { gap: spacing.md },
 }));

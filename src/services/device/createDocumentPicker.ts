@@ -19,10 +19,10 @@ export function createDocumentPicker(
     // Some Android providers label a CSV file as plain text or as XLS.
     const { csv, plainText, xls, xlsx } = library.types;
     try {
-      const [document] = await library.pick({
+      const [pickedFile] = await library.pick({
         type: [csv, plainText, xls, xlsx].flat(),
       });
-      return document;
+      return pickedFile;
     } catch (error) {
       if (
         library.isErrorWithCode(error) &&
@@ -36,13 +36,13 @@ export function createDocumentPicker(
 
   return {
     async pickSpreadsheet() {
-      const document = await pickDocument();
-      if (!document) {
+      const pickedFile = await pickDocument();
+      if (!pickedFile) {
         return null;
       }
       // The picked URI is a `content://` grant on Android and short-lived on iOS.
       const [copy] = await library.keepLocalCopy({
-        files: [{ uri: document.uri, fileName: LOCAL_COPY_NAME }],
+        files: [{ uri: pickedFile.uri, fileName: LOCAL_COPY_NAME }],
         destination: 'cachesDirectory',
       });
       if (copy.status === 'error') {
@@ -52,8 +52,8 @@ export function createDocumentPicker(
       await files.moveFile(toFilePath(copy.localUri), path);
       return {
         path,
-        name: document.name ?? LOCAL_COPY_NAME,
-        mimeType: document.type ?? 'application/octet-stream',
+        name: pickedFile.name ?? LOCAL_COPY_NAME,
+        mimeType: pickedFile.type ?? 'application/octet-stream',
       };
     },
   };

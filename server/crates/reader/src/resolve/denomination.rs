@@ -20,8 +20,8 @@ const SYMBOL_PAIR_WEIGHT: f32 = 1.5;
 const NUMBER_WORD_WEIGHT: f32 = 1.0;
 /// The vote for a value of 1 that a unit in the singular casts.
 const SINGULAR_WEIGHT: f32 = 0.22;
-/// Several windows cover the numeral of a coin, so each counts for less.
-const COIN_NUMERAL_WEIGHT: f32 = 0.55;
+/// Several windows cover the numeral of a coin, so one reading alone does not decide.
+const COIN_NUMERAL_WEIGHT: f32 = 0.45;
 /// A numeral without a unit has full weight from this height; a smaller one has less.
 const LARGE_COIN_NUMERAL_HEIGHT: f32 = 0.5;
 const LARGE_BANKNOTE_NUMERAL_HEIGHT: f32 = 0.22;
@@ -161,10 +161,6 @@ pub fn is_issued(currency: &Currency, shape: Shape, value: f64) -> bool {
 }
 
 impl DenominationVotes {
-    pub fn has_unit_word(&self) -> bool {
-        self.units.select_winner(MIN_UNIT_VOTES, 1.0).is_some()
-    }
-
     /// Returns the inscribed unit, among those of `currencies`.
     pub fn select_unit(&self, currencies: &[&Currency]) -> Option<&'static Unit> {
         let weigh_unit =

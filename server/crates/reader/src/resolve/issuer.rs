@@ -68,6 +68,7 @@ pub fn infer_issuer(sides: &[Side], year: Option<i32>) -> Option<&'static str> {
     let mut votes = Votes::new();
     for token in sides.iter().flat_map(|side| &side.tokens) {
         if let [Meaning::Unit(unit, _)] = token.phrase.meanings[..]
+            && token.phrase.is_unit_word()
             && let Some(code) = find_unit_issuer(unit, year)
         {
             votes.add_vote(code, token.confidence.powi(2));

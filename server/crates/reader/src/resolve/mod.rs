@@ -4,6 +4,7 @@
 mod denomination;
 mod issuer;
 mod numbers;
+mod piece_type;
 #[cfg(test)]
 mod tests;
 mod votes;
@@ -12,14 +13,12 @@ mod year;
 use chrono::{Datelike, Utc};
 use exergo_catalog::PieceType;
 
-use crate::lexicon::data::{CURRENCIES, Currency, Topic, Unit, list_currencies};
-use crate::side::{Shape, Side};
+use crate::lexicon::data::{CURRENCIES, Currency, Unit, list_currencies};
+use crate::side::Side;
 use denomination::{collect_denomination_votes, is_issued};
 use issuer::{infer_issuer, select_issuer};
+use piece_type::{is_piece, resolve_shape, select_piece_type};
 use year::{collect_year_votes, select_year};
-
-const MIN_TOPIC_CONFIDENCE: f32 = 0.9;
-const MIN_BANKNOTE_SIGN_COUNT: usize = 2;
 
 #[derive(Debug, Default, PartialEq)]
 pub struct Fields {
@@ -65,52 +64,19 @@ pub fn resolve_fields(sides: &[Side]) -> Fields {
     currencies.retain(|currency| value.is_some_and(|value| is_issued(currency, shape, value)));
     let unit = find_only_unit(&currencies).or(inscribed_unit);
 
-    let has_denomination = value.is_some() && inscribed_unit.is_some();
-    let is_medal = !has_denomination && has_topic(sides, Topic::Medal);
-    let piece_type = match shape {
-        Shape::Round if is_medal => Some(PieceType::Medal),
-        Shape::Round => Some(PieceType::Coin),
-        Shape::Rectangular => Some(PieceType::Banknote),
-        Shape::Unknown => None,
+    let piece_type = select_piece_type(sides, shape, value.is_some() && inscribed_unit.is_some());
+    let fields = Fields {
+        piece_type,
+        issuer,
+        value,
+        unit,
+        year,
     };
-    let is_piece = if shape == Shape::Round {
-        issuer.is_some() || has_denomination || year.is_some() || is_medal
-    } else {
-        // Any printed paper may name a country or show a number.
-        let signs = [
-            named_issuer.is_some(),
-            votes.has_unit_word(),
-            value.is_some(),
-            has_topic(sides, Topic::Banknote),
-        ];
-        signs.into_iter().filter(|&is_present| is_present).count() >= MIN_BANKNOTE_SIGN_COUNT
-    };
-    if is_piece {
-        Fields {
-            piece_type,
-            issuer,
-            value,
-            unit,
-            year,
-        }
+    if is_piece(sides, &fields) {
+        fields
     } else {
         Fields::default()
     }
-}
-
-fn resolve_shape(sides: &[Side]) -> Shape {
-    match sides.iter().find(|side| side.shape != Shape::Unknown) {
-        Some(side) => side.shape,
-        None if has_topic(sides, Topic::Banknote) => Shape::Rectangular,
-        None => Shape::Unknown,
-    }
-}
-
-fn has_topic(sides: &[Side], topic: Topic) -> bool {
-    sides
-        .iter()
-        .flat_map(|side| &side.tokens)
-        .any(|token| token.has_topic(topic) && token.confidence >= MIN_TOPIC_CONFIDENCE)
 }
 
 fn find_only_unit(currencies: &[&Currency]) -> Option<&'static Unit> {

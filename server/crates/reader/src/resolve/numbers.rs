@@ -8,6 +8,8 @@ use crate::side::{Side, Token};
 /// How much more often two tokens are adjacent when both are really inscribed than by chance.
 const ADJACENCY_LIKELIHOOD_RATIO: f32 = 25.0;
 const LEADING_UNIT_AGREEMENT: f32 = 0.3;
+/// Low because many windows lie above a unit, and an emblem in one is read as a numeral.
+const STACKED_NUMERAL_AGREEMENT: f32 = 0.33;
 const MAX_WORD_COUNT: usize = 4;
 const MIN_MULTIPLIER: f64 = 100.0;
 
@@ -51,6 +53,7 @@ impl<'a> Number<'a> {
             {
                 0.0
             }
+            _ if self.is_numeral() && first.is_above(token) => STACKED_NUMERAL_AGREEMENT,
             _ if self.is_followed_by(token) => 1.0,
             _ if token.is_before(first) || token.is_above(first) => LEADING_UNIT_AGREEMENT,
             _ => 0.0,

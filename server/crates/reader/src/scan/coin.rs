@@ -7,6 +7,7 @@ use super::Scanner;
 use super::coin_layout::{
     extend_to_circle, list_central_value_windows, list_date_arcs, list_field_rows, list_inner_arcs,
     list_offset_value_windows, list_rim_arcs, list_split_date_windows, list_sweep_windows,
+    list_wide_arcs,
 };
 use super::follow_up::{list_date_crops, list_value_crops};
 use super::orientation::{
@@ -20,6 +21,8 @@ use crate::side::Side;
 
 pub const COIN_IMAGE_SIZE: u32 = 768;
 const DETECTOR_EDGE: u32 = 416;
+const FINE_DETECTOR_EDGE: u32 = 640;
+const MAX_SMALL_LINE_HEIGHT: f32 = 0.25;
 const MAX_LINE_COUNT: usize = 8;
 /// A wider box on the rim is a part of the legend, which the arcs read better.
 const MAX_RIM_BOX_WIDTH: f32 = 0.8;
@@ -42,12 +45,14 @@ pub fn scan_coin(mut scanner: Scanner) -> Result<Side, ReaderError> {
         rotation = measure_field_rotation(&scanner.side).unwrap_or(rotation);
     }
     scanner.read_regions(blocks.iter().map(|block| align_region(block, rotation)))?;
+    scanner.read_regions(list_wide_arcs().map(|arc| arc.rotate_about_origin(rotation)))?;
     read_usual_regions(&mut scanner, rotation)?;
     read_unusual_regions(&mut scanner, rotation)?;
     if measure_field_rotation(&scanner.side).is_none() {
         read_as_upright(&mut scanner)?;
     }
     if resolve_side(&scanner.side).year.is_none() {
+        read_small_lines(&mut scanner, rotation)?;
         scanner.read_regions(list_date_crops(&scanner.side.tokens))?;
     }
     Ok(scanner.side)
@@ -105,16 +110,9 @@ fn read_as_upright(scanner: &mut Scanner) -> Result<(), ReaderError> {
 /// Reads the lines that the detector finds on the coin turned by `rotation`. Returns the boxes that
 /// are too square to have a reading direction.
 fn read_field(scanner: &mut Scanner, rotation: f32) -> Result<Vec<Region>, ReaderError> {
-    let area = scanner.canvas.get_bounds().rotate_about_origin(rotation);
-    let (lines, blocks): (Vec<Region>, Vec<Region>) = scanner
-        .detect_lines(area, DETECTOR_EDGE)?
-        .into_iter()
-        .filter(|region| {
-            region.height >= MIN_LINE_HEIGHT
-                && !(is_on_rim(region) && region.width > MAX_RIM_BOX_WIDTH)
-        })
-        .take(MAX_LINE_COUNT)
-        .partition(Region::is_elongated);
+    let regions = detect_field_lines(scanner, rotation, DETECTOR_EDGE)?;
+    let (lines, blocks): (Vec<Region>, Vec<Region>) =
+        regions.into_iter().partition(Region::is_elongated);
     let forward =
         scanner.recognize_lines(lines.iter().map(|line| orient_line(line, line.angle)))?;
     let reversed =
@@ -130,6 +128,28 @@ fn read_field(scanner: &mut Scanner, rotation: f32) -> Result<Vec<Region>, Reade
         .collect();
     scanner.keep_lines(&lines);
     Ok(blocks)
+}
+
+/// Looks for a date that is too small for the first detection.
+fn read_small_lines(scanner: &mut Scanner, rotation: f32) -> Result<(), ReaderError> {
+    let regions = detect_field_lines(scanner, rotation, FINE_DETECTOR_EDGE)?;
+    let lines = regions
+        .iter()
+        .filter(|region| region.is_elongated() && region.height <= MAX_SMALL_LINE_HEIGHT);
+    scanner.read_regions(lines.map(|line| orient_line(line, rotation)))
+}
+
+fn detect_field_lines(
+    scanner: &Scanner,
+    rotation: f32,
+    input_edge: u32,
+) -> Result<Vec<Region>, ReaderError> {
+    let area = scanner.canvas.get_bounds().rotate_about_origin(rotation);
+    let is_rim_legend = |region: &Region| is_on_rim(region) && region.width > MAX_RIM_BOX_WIDTH;
+    let mut regions = scanner.detect_lines(area, input_edge)?;
+    regions.retain(|region| region.height >= MIN_LINE_HEIGHT && !is_rim_legend(region));
+    regions.truncate(MAX_LINE_COUNT);
+    Ok(regions)
 }
 
 fn find_rotation(scanner: &mut Scanner) -> Result<f32, ReaderError> {

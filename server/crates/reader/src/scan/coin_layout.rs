@@ -9,6 +9,8 @@ use crate::region::{Point, Region};
 type Band = (f32, f32);
 
 const RIM_BAND: Band = (0.68, 0.97);
+/// For large or widely spaced letters.
+const WIDE_BAND: Band = (0.6, 1.0);
 /// The second line of a legend, and the core of a bimetallic coin.
 const INNER_BAND: Band = (0.5, 0.78);
 /// Upside-down text in a strip disturbs the rest of it, so the rim is read in overlapping arcs.
@@ -54,6 +56,10 @@ const SWEEP_WINDOW: Window = (0.0, -0.15, 1.4, 1.0);
 pub fn list_rim_arcs() -> impl Iterator<Item = Region> {
     list_rotations(RIM_ARC_COUNT)
         .flat_map(|angle| create_opposite_arcs(RIM_BAND).map(|arc| arc.rotate_about_origin(angle)))
+}
+
+pub fn list_wide_arcs() -> impl Iterator<Item = Region> {
+    create_opposite_arcs(WIDE_BAND).into_iter()
 }
 
 pub fn list_inner_arcs() -> impl Iterator<Item = Region> {

@@ -2,6 +2,7 @@
 
 use std::io;
 use std::net::SocketAddr;
+use std::num::NonZeroUsize;
 use std::sync::Arc;
 use std::time::Duration;
 
@@ -10,6 +11,7 @@ use axum::serve::ListenerExt;
 use tokio::net::TcpListener;
 use tokio_util::sync::CancellationToken;
 
+use crate::blocking::BlockingPool;
 use crate::config::Config;
 use crate::credentials::PasswordHasher;
 use crate::db::events::NotificationListener;
@@ -23,6 +25,8 @@ use crate::{jobs, routes};
 
 /// How long running requests and jobs may continue after the shutdown signal.
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
+/// Number of spreadsheets that are parsed or written at a time.
+const SPREADSHEET_CONCURRENCY: NonZeroUsize = NonZeroUsize::new(2).unwrap();
 
 pub struct Server {
     state: AppState,
@@ -58,6 +62,7 @@ impl Server {
                 config.analysis_queue_capacity,
             ),
             password_hasher: PasswordHasher::new(config.bcrypt_cost),
+            spreadsheet_pool: BlockingPool::new(SPREADSHEET_CONCURRENCY),
             mailer,
             events: EventHub::default(),
             shutdown: CancellationToken::new(),

@@ -2,6 +2,7 @@ use std::sync::Arc;
 
 use tokio_util::sync::CancellationToken;
 
+use crate::blocking::BlockingPool;
 use crate::config::Config;
 use crate::credentials::PasswordHasher;
 use crate::db::Database;
@@ -19,6 +20,7 @@ pub struct AppState {
     pub photo_processor: PhotoProcessor,
     pub analyzer: Analyzer,
     pub password_hasher: PasswordHasher,
+    pub spreadsheet_pool: BlockingPool,
     pub mailer: Arc<dyn Mailer>,
     pub events: EventHub,
     /// Cancelled when the server starts to shut down.

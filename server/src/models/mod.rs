@@ -2,6 +2,7 @@
 
 pub mod checkout;
 pub mod event;
+pub mod import;
 pub mod input;
 mod money;
 pub mod order;

@@ -15,11 +15,7 @@ fn main() -> Result<(), Box<dyn Error>> {
         column_mapping: Vec::new(),
         default_currency: "EUR".to_owned(),
         existing_piece_ids: Default::default(),
-        // Midnight, so that the outputs of two runs can be compared.
-        now: chrono::Utc::now()
-            .date_naive()
-            .and_time(chrono::NaiveTime::MIN)
-            .and_utc(),
+        now: chrono::Utc::now(),
     };
     println!("{:#?}", convert_table(&table, &options)?);
     Ok(())

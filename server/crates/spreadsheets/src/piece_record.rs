@@ -29,5 +29,6 @@ pub struct PieceRecord {
     pub storage_location: Option<String>,
     pub serial_number: Option<String>,
     pub notes: Option<String>,
-    pub created_at: DateTime<Utc>,
+    /// `None` if the file does not state when the piece was added.
+    pub created_at: Option<DateTime<Utc>>,
 }

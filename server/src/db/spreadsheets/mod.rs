@@ -1,1 +1,4 @@
 //! Spreadsheet imports and exports.
+
+pub mod exports;
+pub mod imports;

@@ -10,7 +10,7 @@ use axum::extract::{FromRequest, FromRequestParts};
 use axum::http::StatusCode;
 use axum::response::{IntoResponse, Response};
 pub use client_address::ClientAddress;
-pub use multipart::{MAX_PHOTO_FORM_BYTES, PhotoForm};
+pub use multipart::{MAX_PHOTO_FORM_BYTES, PhotoForm, read_text, spool_file};
 use serde::Serialize;
 
 use super::MAX_JSON_BODY_BYTES;

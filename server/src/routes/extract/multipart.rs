@@ -51,9 +51,9 @@ impl FromRequest<AppState> for PhotoForm {
             };
             let name = part.name().unwrap_or_default().to_owned();
             if name == "file" {
-                form.files.push(spool_file(part).await?);
+                form.files.push(spool_file(part, MAX_PHOTO_BYTES).await?);
             } else {
-                let text = read_text(part, &name).await?;
+                let text = read_text(part, &name, MAX_TEXT_PART_BYTES).await?;
                 form.text_parts.insert(name, text);
             }
         }
@@ -62,19 +62,19 @@ impl FromRequest<AppState> for PhotoForm {
     }
 }
 
-async fn spool_file(mut part: Field<'_>) -> ApiResult<File> {
+pub async fn spool_file(mut part: Field<'_>, max_bytes: usize) -> ApiResult<File> {
     let mut file = tokio::fs::File::from_std(tempfile::tempfile()?);
     let mut byte_count = 0;
     // An oversized part is read to its end, or to the body limit: a client that is still
     // sending would see a reset connection instead of the error.
     while let Some(chunk) = part.chunk().await? {
         byte_count += chunk.len();
-        if byte_count <= MAX_PHOTO_BYTES {
+        if byte_count <= max_bytes {
             file.write_all(&chunk).await?;
         }
     }
-    if byte_count > MAX_PHOTO_BYTES {
-        let message = format!("file: must have at most {MAX_PHOTO_BYTES} bytes, not {byte_count}");
+    if byte_count > max_bytes {
+        let message = format!("file: must have at most {max_bytes} bytes, not {byte_count}");
         return Err(ApiError::new(ErrorCode::PayloadTooLarge, message));
     }
     file.flush().await?;
@@ -82,12 +82,12 @@ async fn spool_file(mut part: Field<'_>) -> ApiResult<File> {
     Ok(file.into_std().await)
 }
 
-async fn read_text(mut part: Field<'_>, name: &str) -> ApiResult<String> {
+pub async fn read_text(mut part: Field<'_>, name: &str, max_bytes: usize) -> ApiResult<String> {
     let mut bytes = Vec::new();
     while let Some(chunk) = part.chunk().await? {
         bytes.extend_from_slice(&chunk);
-        if bytes.len() > MAX_TEXT_PART_BYTES {
-            let message = format!("{name}: must have at most {MAX_TEXT_PART_BYTES} bytes");
+        if bytes.len() > max_bytes {
+            let message = format!("{name}: must have at most {max_bytes} bytes");
             return Err(ApiError::validation_failed(message));
         }
     }

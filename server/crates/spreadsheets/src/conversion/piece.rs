@@ -47,8 +47,7 @@ pub fn read_piece(
         }),
         storage_location: reader.read_text(ImportField::StorageLocation, 120),
         serial_number: reader.read_text(ImportField::SerialNumber, 60),
-        created_at: read_created_at(reader)
-            .map_or(options.now, |created_at| created_at.min(options.now)),
+        created_at: read_created_at(reader).map(|created_at| created_at.min(options.now)),
         notes: reader.take_notes(),
     }
 }
@@ -63,7 +62,7 @@ fn read_quantity(reader: &mut RowReader) -> Option<i32> {
 fn read_created_at(reader: &mut RowReader) -> Option<DateTime<Utc>> {
     reader.parse_cell(ImportField::CreatedAt, InvalidDate, |cell, column| {
         if let Ok(timestamp) = DateTime::parse_from_rfc3339(cell.text) {
-            return Some(timestamp.to_utc());
+            return Some(timestamp.to_utc()).filter(|timestamp| timestamp.year() > 0);
         }
         // Noon UTC falls on the same date in almost every time zone.
         let date = DateText::parse(cell.text).to_date(column.date_order)?;

@@ -91,9 +91,9 @@ pub const EXPORT_COLUMNS: [ExportColumn; 23] = [
         |piece, _| wrap_text(&piece.notes)),
     ExportColumn::new(CountryCode, "Country code", "Código de país", 16,
         |piece, _| wrap_text(&piece.country_code)),
-    // Text, because a workbook's timestamps have no time zone and no microseconds.
+    // Text, because a workbook's timestamps have no time zone.
     ExportColumn::new(CreatedAt, "Date added", "Fecha de alta", 28,
-        |piece, _| Some(ExportValue::Text(piece.created_at.to_rfc3339_opts(SecondsFormat::AutoSi, true).into()))),
+        |piece, _| Some(ExportValue::Text(piece.created_at?.to_rfc3339_opts(SecondsFormat::AutoSi, true).into()))),
     ExportColumn::new(ExportedId, "Exergo ID", "ID de Exergo", 38,
         |piece, _| Some(ExportValue::Text(piece.exported_id?.to_string().into()))),
 ];

@@ -14,6 +14,7 @@ pub use field::ImportField;
 pub use resolution::ColumnMapping;
 pub(crate) use resolution::{ResolvedColumn, resolve_columns};
 
+use crate::error::ImportError;
 use crate::table::Table;
 use crate::values::text::abbreviate_text;
 
@@ -40,14 +41,18 @@ pub struct ColumnDescription {
 }
 
 /// Describes the columns that have at least one value.
-pub fn describe_columns(table: &Table, default_currency: &str) -> Vec<ColumnDescription> {
+pub fn describe_columns(
+    table: &Table,
+    corrections: &[ColumnMapping],
+    default_currency: &str,
+) -> Result<Vec<ColumnDescription>, ImportError> {
     let samples = detection::sample_columns(table);
-    let fields = detection::detect_fields(&table.headers, &samples);
+    let fields = resolution::resolve_fields(&table.headers, &samples, corrections)?;
     let currencies = formats::infer_currencies(&table.headers, &samples, &fields, default_currency);
     let separators = formats::infer_decimal_separators(table, |_| true);
     let date_orders = formats::infer_date_orders(table, |_| true);
 
-    (0..table.headers.len())
+    Ok((0..table.headers.len())
         .filter(|index| !samples[*index].is_empty())
         .map(|index| ColumnDescription {
             column_index: index as u32,
@@ -64,7 +69,7 @@ pub fn describe_columns(table: &Table, default_currency: &str) -> Vec<ColumnDesc
                 .err()
                 .map(|value| value.text),
         })
-        .collect()
+        .collect())
 }
 
 fn select_distinct_values(values: &[&str]) -> Vec<String> {

@@ -39,10 +39,8 @@ pub fn resolve_columns<'a>(
     corrections: &[ColumnMapping],
     default_currency: &str,
 ) -> Result<Vec<ResolvedColumn<'a>>, ImportError> {
-    validate_corrections(corrections, table.headers.len()).map_err(ImportError::InvalidMapping)?;
     let samples = detection::sample_columns(table);
-    let mut fields = detection::detect_fields(&table.headers, &samples);
-    apply_corrections(&mut fields, corrections);
+    let fields = resolve_fields(&table.headers, &samples, corrections)?;
     if !fields.iter().any(|field| field.names_piece()) {
         let cause = "no column has the field denomination, unit or title";
         return Err(ImportError::InvalidMapping(cause.to_owned()));
@@ -125,7 +123,13 @@ fn validate_corrections(corrections: &[ColumnMapping], column_count: usize) -> R
 }
 
 /// A detected column whose field a correction takes becomes a labeled note.
-fn apply_corrections(fields: &mut [ImportField], corrections: &[ColumnMapping]) {
+pub fn resolve_fields(
+    headers: &[String],
+    samples: &[Vec<&str>],
+    corrections: &[ColumnMapping],
+) -> Result<Vec<ImportField>, ImportError> {
+    validate_corrections(corrections, headers.len()).map_err(ImportError::InvalidMapping)?;
+    let mut fields = detection::detect_fields(headers, samples);
     for field in fields.iter_mut().filter(|field| !field.is_repeatable()) {
         if corrections.iter().any(|mapping| mapping.field == *field) {
             *field = ImportField::LabeledNote;
@@ -134,4 +138,5 @@ fn apply_corrections(fields: &mut [ImportField], corrections: &[ColumnMapping]) 
     for mapping in corrections {
         fields[mapping.column_index as usize] = mapping.field;
     }
+    Ok(fields)
 }

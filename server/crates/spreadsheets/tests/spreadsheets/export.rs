@@ -93,7 +93,7 @@ prop_compose! {
             exported_id: Some(Uuid::from_u128(id)),
             country_code: issuer_index.map(|index| list_issuers()[index].code.clone()),
             acquired_at: acquisition_day.and_then(NaiveDate::from_num_days_from_ce_opt),
-            created_at: DateTime::from_timestamp_micros(creation_microseconds).unwrap(),
+            created_at: DateTime::from_timestamp_micros(creation_microseconds),
             piece_type, denomination, title, country, year, year_label, condition, grade_label,
             mint_mark, catalog_reference, composition, quantity, price_paid, selling_price,
             currency, acquired_from, storage_location, serial_number, notes,

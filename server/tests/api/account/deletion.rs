@@ -163,10 +163,7 @@ async fn deletion_of_a_seller_removes_their_items_and_photos(pool: PgPool) {
 #[sqlx::test]
 async fn buyer_keeps_a_cancelled_order_when_the_seller_is_deleted(pool: PgPool) {
     let app = TestApp::start(pool).await;
-    let seller = app.create_seller().await;
-    let buyer = app.create_user().await;
-    let item = seller.create_item(json!({})).await;
-    let order = buyer.create_order(&item).await;
+    let (seller, buyer, _, order) = app.create_order_with_parties().await;
 
     seller.delete_account().await;
 

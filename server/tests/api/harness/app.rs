@@ -9,7 +9,7 @@ use exergo_server::config::Config;
 use exergo_server::db::{self, Database};
 use exergo_server::server::Server;
 use exergo_server::state::AppState;
-use serde_json::json;
+use serde_json::{Value, json};
 use sqlx::{AssertSqlSafe, PgPool};
 use tempfile::TempDir;
 use tokio_util::sync::{CancellationToken, DropGuard};
@@ -121,6 +121,15 @@ impl TestApp {
             .await
             .assert_status(200);
         (owner, viewer)
+    }
+
+    /// Returns a seller, a buyer, an item, and the submitted order that took its only unit.
+    pub async fn create_order_with_parties(&self) -> (TestUser, TestUser, Value, Value) {
+        let seller = self.create_seller().await;
+        let buyer = self.create_user().await;
+        let item = seller.create_item(json!({})).await;
+        let order = buyer.create_order(&item).await;
+        (seller, buyer, item, order)
     }
 
     /// Waits until every enqueued job has succeeded, including its retries.

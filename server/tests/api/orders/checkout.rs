@@ -66,10 +66,7 @@ async fn largest_line_does_not_overflow_the_total(pool: PgPool) {
 #[sqlx::test]
 async fn line_keeps_title_and_price_after_the_item_changes(pool: PgPool) {
     let app = TestApp::start(pool).await;
-    let seller = app.create_seller().await;
-    let buyer = app.create_user().await;
-    let item = seller.create_item(json!({})).await;
-    let order = buyer.create_order(&item).await;
+    let (seller, buyer, item, order) = app.create_order_with_parties().await;
 
     seller
         .edit_item(&item, json!({ "title": "Renamed", "price": "99" }))

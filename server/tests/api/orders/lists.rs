@@ -39,10 +39,7 @@ async fn received_orders_are_not_listed_as_purchases(pool: PgPool) {
 #[sqlx::test]
 async fn inbox_filters_by_status(pool: PgPool) {
     let app = TestApp::start(pool).await;
-    let seller = app.create_seller().await;
-    let buyer = app.create_user().await;
-    let item = seller.create_item(json!({})).await;
-    let order = buyer.create_order(&item).await;
+    let (seller, buyer, _, order) = app.create_order_with_parties().await;
     buyer
         .create_order(&seller.create_item(json!({})).await)
         .await;
@@ -56,10 +53,7 @@ async fn inbox_filters_by_status(pool: PgPool) {
 #[sqlx::test]
 async fn summary_counts_only_submitted_orders(pool: PgPool) {
     let app = TestApp::start(pool).await;
-    let seller = app.create_seller().await;
-    let buyer = app.create_user().await;
-    let item = seller.create_item(json!({})).await;
-    let order = buyer.create_order(&item).await;
+    let (seller, buyer, _, order) = app.create_order_with_parties().await;
     buyer
         .create_order(&seller.create_item(json!({})).await)
         .await;
@@ -76,10 +70,7 @@ async fn summary_counts_only_submitted_orders(pool: PgPool) {
 #[sqlx::test]
 async fn other_seller_cannot_read_an_order(pool: PgPool) {
     let app = TestApp::start(pool).await;
-    let seller = app.create_seller().await;
-    let buyer = app.create_user().await;
-    let item = seller.create_item(json!({})).await;
-    let order = buyer.create_order(&item).await;
+    let (_, _, _, order) = app.create_order_with_parties().await;
     let other_seller = app.create_seller().await;
 
     let response = other_seller.get(&build_path("/orders", &order)).await;

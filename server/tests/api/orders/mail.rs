@@ -27,10 +27,7 @@ async fn seller_is_mailed_the_lines_and_contact_of_a_new_order(pool: PgPool) {
 #[sqlx::test]
 async fn status_mail_goes_to_the_account_and_not_to_the_contact_email(pool: PgPool) {
     let app = TestApp::start(pool).await;
-    let seller = app.create_seller().await;
-    let buyer = app.create_user().await;
-    let item = seller.create_item(json!({})).await;
-    let order = buyer.create_order(&item).await;
+    let (seller, buyer, _, order) = app.create_order_with_parties().await;
 
     seller
         .set_order_status(&order, "completed")
@@ -66,10 +63,7 @@ async fn status_mail_is_in_the_language_of_the_buyer(pool: PgPool) {
 #[sqlx::test]
 async fn seller_is_mailed_once_about_a_repeated_cancellation(pool: PgPool) {
     let app = TestApp::start(pool).await;
-    let seller = app.create_seller().await;
-    let buyer = app.create_user().await;
-    let item = seller.create_item(json!({})).await;
-    let order = buyer.create_order(&item).await;
+    let (seller, buyer, _, order) = app.create_order_with_parties().await;
     app.wait_for_jobs().await;
 
     buyer

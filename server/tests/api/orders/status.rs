@@ -1,5 +1,4 @@
 use futures_util::future::join_all;
-use serde_json::json;
 use sqlx::PgPool;
 
 use crate::harness::TestApp;
@@ -7,10 +6,7 @@ use crate::harness::TestApp;
 #[sqlx::test]
 async fn seller_moves_an_order_through_contacted_to_completed(pool: PgPool) {
     let app = TestApp::start(pool).await;
-    let seller = app.create_seller().await;
-    let buyer = app.create_user().await;
-    let item = seller.create_item(json!({})).await;
-    let order = buyer.create_order(&item).await;
+    let (seller, _, _, order) = app.create_order_with_parties().await;
 
     let contacted_order = seller.set_order_status(&order, "contacted").await.json();
     let completed_order = seller.set_order_status(&order, "completed").await.json();
@@ -22,10 +18,7 @@ async fn seller_moves_an_order_through_contacted_to_completed(pool: PgPool) {
 #[sqlx::test]
 async fn completed_order_cannot_be_cancelled(pool: PgPool) {
     let app = TestApp::start(pool).await;
-    let seller = app.create_seller().await;
-    let buyer = app.create_user().await;
-    let item = seller.create_item(json!({})).await;
-    let order = buyer.create_order(&item).await;
+    let (seller, _, item, order) = app.create_order_with_parties().await;
     seller
         .set_order_status(&order, "completed")
         .await
@@ -40,10 +33,7 @@ async fn completed_order_cannot_be_cancelled(pool: PgPool) {
 #[sqlx::test]
 async fn cancelled_order_cannot_be_reopened(pool: PgPool) {
     let app = TestApp::start(pool).await;
-    let seller = app.create_seller().await;
-    let buyer = app.create_user().await;
-    let item = seller.create_item(json!({})).await;
-    let order = buyer.create_order(&item).await;
+    let (seller, buyer, _, order) = app.create_order_with_parties().await;
     buyer
         .set_order_status(&order, "cancelled")
         .await
@@ -57,10 +47,7 @@ async fn cancelled_order_cannot_be_reopened(pool: PgPool) {
 #[sqlx::test]
 async fn concurrent_cancellations_restore_the_stock_once(pool: PgPool) {
     let app = TestApp::start(pool).await;
-    let seller = app.create_seller().await;
-    let buyer = app.create_user().await;
-    let item = seller.create_item(json!({})).await;
-    let order = buyer.create_order(&item).await;
+    let (seller, buyer, item, order) = app.create_order_with_parties().await;
     let users = [&buyer, &seller].repeat(5);
 
     let responses = join_all(
@@ -77,10 +64,7 @@ async fn concurrent_cancellations_restore_the_stock_once(pool: PgPool) {
 #[sqlx::test]
 async fn buyer_cannot_cancel_after_being_contacted(pool: PgPool) {
     let app = TestApp::start(pool).await;
-    let seller = app.create_seller().await;
-    let buyer = app.create_user().await;
-    let item = seller.create_item(json!({})).await;
-    let order = buyer.create_order(&item).await;
+    let (seller, buyer, _, order) = app.create_order_with_parties().await;
     seller
         .set_order_status(&order, "contacted")
         .await
@@ -94,10 +78,7 @@ async fn buyer_cannot_cancel_after_being_contacted(pool: PgPool) {
 #[sqlx::test]
 async fn buyer_cannot_complete_an_order(pool: PgPool) {
     let app = TestApp::start(pool).await;
-    let seller = app.create_seller().await;
-    let buyer = app.create_user().await;
-    let item = seller.create_item(json!({})).await;
-    let order = buyer.create_order(&item).await;
+    let (_, buyer, _, order) = app.create_order_with_parties().await;
 
     let response = buyer.set_order_status(&order, "completed").await;
 
@@ -107,10 +88,7 @@ async fn buyer_cannot_complete_an_order(pool: PgPool) {
 #[sqlx::test]
 async fn other_seller_cannot_change_an_order(pool: PgPool) {
     let app = TestApp::start(pool).await;
-    let seller = app.create_seller().await;
-    let buyer = app.create_user().await;
-    let item = seller.create_item(json!({})).await;
-    let order = buyer.create_order(&item).await;
+    let (_, _, _, order) = app.create_order_with_parties().await;
     let other_seller = app.create_seller().await;
 
     let response = other_seller.set_order_status(&order, "cancelled").await;

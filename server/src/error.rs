@@ -69,6 +69,7 @@ pub enum ErrorCode {
     SpreadsheetEmpty,
     SpreadsheetTooLarge,
     SpreadsheetUnreadable,
+    StockChanged,
     Unauthorized,
     UnsupportedImage,
     ValidationFailed,
@@ -103,7 +104,8 @@ impl ErrorCode {
             | OutOfStock
             | OwnShareCode
             | PhotoLimitReached
-            | PriceChanged => StatusCode::CONFLICT,
+            | PriceChanged
+            | StockChanged => StatusCode::CONFLICT,
             PayloadTooLarge | SpreadsheetTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             SpreadsheetUnreadable | UnsupportedImage => StatusCode::UNSUPPORTED_MEDIA_TYPE,
             AmbiguousColumn | InvalidColumnMapping | InvalidImage | InvalidResetCode

@@ -1,3 +1,4 @@
+use anyhow::Context;
 use axum::extract::State;
 use axum::http::StatusCode;
 use exergo_catalog::Language;
@@ -109,8 +110,16 @@ async fn delete_account(
     State(state): State<AppState>,
     user: AuthenticatedUser,
 ) -> ApiResult<StatusCode> {
-    let mut transaction = begin_privileged_write(&state, user.id).await?;
-    let deleted_account = db::account_deletion::delete(&mut transaction, user.id).await?;
+    // A task outlives the request, so a deletion that takes longer than the client's timeout
+    // still completes.
+    let deletion = tokio::spawn(delete_user_data(state, user.id));
+    deletion.await.context("the deletion task panicked")??;
+    Ok(StatusCode::NO_CONTENT)
+}
+
+async fn delete_user_data(state: AppState, user_id: Uuid) -> ApiResult<()> {
+    let mut transaction = begin_privileged_write(&state, user_id).await?;
+    let deleted_account = db::account_deletion::delete(&mut transaction, user_id).await?;
     jobs::enqueue_file_removal(&mut transaction, &deleted_account.storage_keys).await?;
     for order in deleted_account.cancelled_orders {
         let job = Job::SendOrderStatusMail {
@@ -121,7 +130,7 @@ async fn delete_account(
         jobs::enqueue(&mut transaction, job).await?;
     }
     transaction.commit().await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(())
 }
 
 #[derive(Deserialize, ToSchema)]

@@ -2,8 +2,7 @@
 
 use sqlx::PgPool;
 
-use crate::harness::TestApp;
-use crate::harness::build_server_command;
+use crate::harness::{TestApp, build_server_command};
 
 async fn run_subcommand(app: &TestApp, arguments: &[&str]) -> std::process::Output {
     build_server_command(&app.pool)

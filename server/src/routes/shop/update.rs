@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use super::{Description, DiameterMillimeters, Mintage, Stock, Title, WeightGrams, load_own_item};
 use crate::db;
-use crate::error::ApiResult;
+use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::models::input::{
     CatalogReference, Composition, CountryCode, CountryName, CurrencyCode, Denomination, IntoValue,
     MintMark, Price, Year, deserialize_present,
@@ -35,6 +35,10 @@ pub struct UpdateShopItemRequest {
     currency: Option<CurrencyCode>,
     #[schema(inline, nullable = false)]
     stock: Option<Stock>,
+    /// The stock that the seller saw. If it is no longer current, the edit fails with
+    /// `stock_changed`.
+    #[schema(nullable = false)]
+    expected_stock: Option<i32>,
     #[schema(nullable = false)]
     status: Option<ShopItemStatus>,
     #[schema(inline, nullable = false)]
@@ -112,6 +116,12 @@ pub async fn update_item(
     let mut transaction = begin_write(&state, seller.id).await?;
     db::shop_items::lock_own(&mut transaction, seller.id, id).await?;
     let mut item = load_own_item(&mut transaction, seller.id, id).await?;
+    if let Some(expected_stock) = request.expected_stock
+        && expected_stock != item.stock
+    {
+        let message = format!("expectedStock: the stock is now {}", item.stock);
+        return Err(ApiError::new(ErrorCode::StockChanged, message));
+    }
 
     if let Some(requested_ids) = &request.photo_ids {
         let photo_ids = sort_photo_ids(&item.photos, requested_ids);

@@ -35,6 +35,7 @@ impl Fixture {
         let item = user
             .create_item(json!({ "price": "1", "stock": 100 }))
             .await;
+        let edited_item = user.create_item(json!({ "stock": 1 })).await;
         let order = user.create_order(&item).await;
         Self {
             _app: app,
@@ -42,7 +43,7 @@ impl Fixture {
             record_ids: json!({
                 "pieces": piece["id"],
                 "photos": photo["id"],
-                "shop": item["id"],
+                "shop": edited_item["id"],
                 "orders": order["id"],
                 "share": owner.id,
             }),
@@ -50,6 +51,7 @@ impl Fixture {
                 "currency": "EUR",
                 "defaultCurrency": "EUR",
                 "countryCode": "ES",
+                "expectedStock": 1,
                 "itemId": item["id"],
                 "pieceId": piece["id"],
                 "shopItemId": null,

@@ -1,14 +1,14 @@
 //! Each test holds a table lock to stop a request at a chosen statement, and then kills the
 //! server process with SIGKILL.
 
+use reqwest::multipart::Form;
 use reqwest::{Method, RequestBuilder};
 use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::sweep_aged_files;
-use crate::harness::ServerProcess;
-use crate::harness::{TestApp, build_jpeg, build_photo_form, wait_until};
+use super::{block_before_write, sweep_aged_files};
+use crate::harness::{ServerProcess, TestApp, build_file_part, build_jpeg, build_photo_form};
 
 /// Kills `process` while `request` waits to write to `table`, and starts a new server.
 async fn crash_before_write(
@@ -17,24 +17,7 @@ async fn crash_before_write(
     table: &str,
 ) -> TestApp {
     let pool = process.pool.clone();
-    let mut lock = pool.begin().await.unwrap();
-    let lock_statement = sqlx::AssertSqlSafe(format!("LOCK TABLE {table} IN SHARE MODE"));
-    sqlx::query(lock_statement)
-        .execute(&mut *lock)
-        .await
-        .unwrap();
-
-    let response = tokio::spawn(request.send());
-    // Only a request has written before it waits, and so has a transaction id.
-    let is_blocked = async || {
-        let query = sqlx::query(
-            "SELECT FROM pg_stat_activity
-             WHERE datname = current_database() AND wait_event = 'relation'
-                 AND backend_xid IS NOT NULL",
-        );
-        query.fetch_optional(&pool).await.unwrap().is_some()
-    };
-    wait_until("the request is blocked", is_blocked).await;
+    let (lock, response) = block_before_write(&pool, request, table).await;
     let temporary_directory = process.kill().await;
     lock.rollback().await.unwrap();
 
@@ -93,4 +76,24 @@ async fn crash_after_an_account_deletion_still_removes_the_files(pool: PgPool) {
 
     app.wait_for_jobs().await;
     assert_eq!(app.list_photo_files().len(), 0);
+}
+
+#[sqlx::test]
+#[ignore = "needs OCR_MODEL_DIRECTORY"]
+async fn import_that_a_crash_interrupted_can_be_repeated(pool: PgPool) {
+    let process = ServerProcess::start(pool).await;
+    let user = process.anonymous.sign_up(json!({})).await;
+    let file = b"Denomination,Year\n5 pesetas,1957\n1 sol,1950\n";
+    let build_form = || Form::new().part("file", build_file_part(file.to_vec()));
+    let request = user
+        .build_request(Method::POST, "/imports")
+        .multipart(build_form());
+
+    // The import's own row is written before its pieces.
+    let app = crash_before_write(process, request, "pieces").await;
+
+    let user = user.connect_to(app.anonymous.address);
+    user.post_form("/imports", build_form()).await.json();
+    assert_eq!(app.count_rows("imports").await, 1);
+    assert_eq!(app.count_rows("pieces").await, 2);
 }

@@ -1,9 +1,11 @@
 use std::fs;
 
+use reqwest::Method;
 use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
+use super::block_before_write;
 use crate::harness::{EventSocket, TestApp, build_jpeg, build_photo_form, wait_until};
 
 async fn drop_server_connections(app: &TestApp) {
@@ -159,4 +161,20 @@ async fn file_cleanup_is_retried_until_storage_is_repaired(pool: PgPool) {
 
     app.wait_for_jobs().await;
     assert_eq!(app.list_photo_files().len(), 0);
+}
+
+#[sqlx::test]
+async fn account_deletion_completes_after_the_client_disconnects(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let user = app.create_user().await;
+    let request = user.build_request(Method::DELETE, "/account");
+    let (lock, response) = block_before_write(&app.pool, request, "photos").await;
+
+    response.abort();
+    // One more round trip lets the server notice the closed connection.
+    user.get("/account").await.assert_status(200);
+    lock.rollback().await.unwrap();
+
+    let is_deleted = async || app.count_rows("users").await == 0;
+    wait_until("the account is deleted", is_deleted).await;
 }

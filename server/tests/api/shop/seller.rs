@@ -77,6 +77,34 @@ async fn edits_do_not_undo_concurrent_reservations(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn edit_with_the_current_expected_stock_is_applied(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let seller = app.create_seller().await;
+    let item = seller.create_item(json!({ "stock": 2 })).await;
+
+    let response = seller
+        .edit_item(&item, json!({ "stock": 5, "expectedStock": 2 }))
+        .await;
+
+    assert_eq!(response.json()["stock"], 5);
+}
+
+#[sqlx::test]
+async fn edit_with_an_outdated_expected_stock_changes_nothing(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let (seller, _, item, _) = app.create_order_with_parties().await;
+    let changes = json!({ "title": "Duro", "stock": 2, "expectedStock": item["stock"] });
+
+    let response = seller.edit_item(&item, changes).await;
+
+    response.assert_error(409, "stock_changed");
+    assert_fields(
+        &seller.get_item(&item).await,
+        json!({ "title": item["title"], "stock": 0 }),
+    );
+}
+
+#[sqlx::test]
 async fn replay_returns_the_stored_item(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let seller = app.create_seller().await;

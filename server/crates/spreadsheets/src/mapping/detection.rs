@@ -72,6 +72,7 @@ pub fn detect_fields(headers: &[String], samples: &[Vec<&str>]) -> Vec<ImportFie
         detector.prefer_title_over_face_value();
         detector.detect_quantity_as_face_value();
         detector.detect_name_as_unit();
+        detector.detect_value_as_estimate();
     }
     let fields = detector.fields.into_iter();
     fields
@@ -168,9 +169,28 @@ impl Detector<'_> {
         }
     }
 
+    /// "value" is the market value when the piece has a title and the value has no unit.
+    fn detect_value_as_estimate(&mut self) {
+        if self.find_column(ImportField::Title).is_some()
+            && self.find_column(ImportField::Unit).is_none()
+            && let Some(index) =
+                self.find_column_with_key(ImportField::Denomination, &["value", "valor"])
+            && !self.has_majority(index, starts_with_denomination)
+        {
+            self.fields[index] = None;
+        }
+    }
+
+    /// Only single words count: "Pesetas" is a unit, but "Morgan Dollar" is a title.
     fn find_unit_in_name_column(&self) -> Option<usize> {
         self.find_column_with_key(ImportField::Title, &["name", "nombre"])
-            .filter(|index| self.has_majority(*index, |text| is_of_kind(text, ValueKind::UnitName)))
+            .filter(|index| {
+                self.has_majority(*index, |text| {
+                    !text.contains(|character: char| {
+                        character.is_numeric() || character.is_whitespace()
+                    })
+                })
+            })
     }
 
     fn find_column(&self, field: ImportField) -> Option<usize> {

@@ -22,9 +22,10 @@ pub fn read_csv(bytes: &[u8]) -> Result<Sheet, ImportError> {
         .map_err(ImportError::from_cause)?;
     let mut reader = ReaderBuilder::new()
         .delimiter(metadata.dialect.delimiter)
-        .has_headers(false)
         .flexible(true)
         .from_reader(text.as_bytes());
+    // Unlike `has_headers(false)`, this keeps no copies of a first row of any size.
+    reader.set_headers(StringRecord::new());
 
     let mut builder = SheetBuilder::default();
     let mut record = StringRecord::new();

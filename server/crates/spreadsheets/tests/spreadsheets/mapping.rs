@@ -170,3 +170,11 @@ fn monetary_system_is_the_unit_in_a_file_without_titles() {
         [Denomination, Unit]
     );
 }
+
+#[test]
+fn value_beside_a_title_is_not_the_face_value() {
+    assert_eq!(
+        detect_fields("Name,Value\nMorgan Dollar,80\n"),
+        [Title, LabeledNote]
+    );
+}

@@ -66,6 +66,7 @@ impl Denomination {
 
 fn remove_accents(text: &str) -> String {
     text.replace('ł', "l")
+        .replace('đ', "d")
         .nfd()
         .filter(char::is_ascii)
         .collect()

@@ -122,6 +122,13 @@ impl Currency {
         UNITS_BY_ID[self.unit.as_str()]
     }
 
+    pub fn has_banknotes(&self) -> bool {
+        self.banknotes.as_ref().map_or_else(
+            || !self.get_unit().is_coin_only,
+            |values| !values.is_empty(),
+        )
+    }
+
     pub fn includes_year(&self, year: i32) -> bool {
         year >= self.from && self.to.is_none_or(|to| year <= to)
     }

@@ -11,9 +11,9 @@ use crate::side::{Shape, Side, Token};
 const MIN_VALUE_VOTES: f32 = 0.48;
 const MIN_VALUE_RATIO: f32 = 1.5;
 pub const MIN_UNIT_VOTES: f32 = 0.5;
-const MIN_SUBUNIT_VOTES: f32 = 0.1;
+const MIN_FAINT_UNIT_VOTES: f32 = 0.1;
 const MIN_SYMBOL_VOTES: f32 = 0.2;
-const MIN_SYMBOL_RATIO: f32 = 1.5;
+const MIN_UNIT_RATIO: f32 = 1.5;
 /// The weight of a number that has a unit beside it.
 const PAIR_WEIGHT: f32 = 2.0;
 const SYMBOL_PAIR_WEIGHT: f32 = 1.5;
@@ -29,6 +29,8 @@ const LARGE_BANKNOTE_NUMERAL_HEIGHT: f32 = 0.22;
 const SINGLE_DIGIT_FACTOR: f32 = 0.5;
 const IRREGULAR_VALUE_FACTOR: f32 = 0.4;
 const UNISSUED_VALUE_FACTOR: f32 = 0.1;
+const MIN_MODERN_YEAR: i32 = 1950;
+const MIN_USUAL_UNIT_RATIO: f32 = 5.0;
 const MAX_COIN_VALUE: f64 = 250_000.0;
 
 #[derive(Debug)]
@@ -146,12 +148,11 @@ pub fn is_issued(currency: &Currency, shape: Shape, value: f64) -> bool {
         .as_ref()
         .map_or(value <= MAX_COIN_VALUE, |values| values.contains(&value));
     let is_banknote = || {
-        currency
-            .banknotes
-            .as_ref()
-            .map_or(!currency.get_unit().is_coin_only, |values| {
-                values.contains(&value)
-            })
+        currency.has_banknotes()
+            && currency
+                .banknotes
+                .as_ref()
+                .is_none_or(|values| values.contains(&value))
     };
     match shape {
         Shape::Round => is_coin,
@@ -160,21 +161,47 @@ pub fn is_issued(currency: &Currency, shape: Shape, value: f64) -> bool {
     }
 }
 
+fn is_used(unit: &Unit, currencies: &[&Currency]) -> bool {
+    currencies.iter().any(|currency| currency.unit == unit.id)
+}
+
 impl DenominationVotes {
     /// Returns the inscribed unit, among those of `currencies`.
     pub fn select_unit(&self, currencies: &[&Currency]) -> Option<&'static Unit> {
-        let weigh_unit =
-            |unit: &Unit| f32::from(currencies.iter().any(|currency| currency.unit == unit.id));
+        let weigh_unit = |unit: &Unit| f32::from(is_used(unit, currencies));
         let units = self.units.scale_totals(weigh_unit);
         // Units that share a spelling tie, and the first in units.json wins.
         let Some(unit) = units.select_winner(MIN_UNIT_VOTES, 1.0) else {
             let symbols = self.symbols.scale_totals(weigh_unit);
-            return symbols.select_winner(MIN_SYMBOL_VOTES, MIN_SYMBOL_RATIO);
+            return symbols.select_winner(MIN_SYMBOL_VOTES, MIN_UNIT_RATIO);
         };
         let subunits = units.scale_totals(|other| f32::from(other.is_part_of(unit)));
         subunits
-            .select_winner(MIN_SUBUNIT_VOTES, 1.0)
+            .select_winner(MIN_FAINT_UNIT_VOTES, 1.0)
             .or(Some(unit))
+    }
+
+    /// Chooses among the few `currencies` of one issuer when no unit is clearly inscribed: the unit
+    /// that is faintly legible or, for a banknote, the one that nearly all its modern issues use.
+    pub fn infer_unit(
+        &self,
+        currencies: &[&Currency],
+        shape: Shape,
+        current_year: i32,
+    ) -> Option<&'static Unit> {
+        let mut modern_years = Votes::new();
+        for currency in currencies {
+            let year_count =
+                currency.to.unwrap_or(current_year) - currency.from.max(MIN_MODERN_YEAR);
+            modern_years.add_vote(currency.get_unit(), year_count.max(0) as f32);
+        }
+        let faint_units = self
+            .units
+            .scale_totals(|unit| f32::from(is_used(unit, currencies)));
+        let usual_unit = modern_years.select_winner(1.0, MIN_USUAL_UNIT_RATIO);
+        faint_units
+            .select_winner(MIN_FAINT_UNIT_VOTES, MIN_UNIT_RATIO)
+            .or(usual_unit.filter(|_| shape == Shape::Rectangular))
     }
 
     /// Returns the face value, preferring one that was issued in one of `currencies`.

@@ -14,7 +14,7 @@ use chrono::{Datelike, Utc};
 use exergo_catalog::PieceType;
 
 use crate::lexicon::data::{CURRENCIES, Currency, Unit, list_currencies};
-use crate::side::Side;
+use crate::side::{Shape, Side};
 use denomination::{collect_denomination_votes, is_issued};
 use issuer::{infer_issuer, select_issuer};
 use piece_type::{is_piece, resolve_shape, select_piece_type};
@@ -35,10 +35,17 @@ pub fn resolve_side(side: &Side) -> Fields {
 
 /// Returns empty fields unless the text shows that the object is a coin, a banknote or a medal.
 pub fn resolve_fields(sides: &[Side]) -> Fields {
-    let sides: &[Side] = &sides
-        .iter()
-        .map(Side::discount_overlaps)
-        .collect::<Vec<_>>();
+    let sides: Vec<Side> = sides.iter().map(Side::discount_overlaps).collect();
+    let fields = elect_fields(&sides);
+    if is_piece(&sides, &fields) {
+        fields
+    } else {
+        Fields::default()
+    }
+}
+
+/// Returns the winner of each vote, whatever the object is.
+pub fn elect_fields(sides: &[Side]) -> Fields {
     let shape = resolve_shape(sides);
     let votes = collect_denomination_votes(sides);
     let named_issuer = select_issuer(sides, &votes.units);
@@ -52,6 +59,7 @@ pub fn resolve_fields(sides: &[Side]) -> Fields {
     if let Some(code) = issuer {
         currencies = list_currencies(code).iter().collect();
     }
+    currencies.retain(|currency| shape != Shape::Rectangular || currency.has_banknotes());
     let inscribed_unit = votes.select_unit(&currencies);
     currencies.retain(|currency| {
         inscribed_unit
@@ -62,20 +70,17 @@ pub fn resolve_fields(sides: &[Side]) -> Fields {
     let year = select_year(&year_votes, &currencies, max_year);
     currencies.retain(|currency| year.is_none_or(|year| currency.includes_year(year)));
     currencies.retain(|currency| value.is_some_and(|value| is_issued(currency, shape, value)));
-    let unit = find_only_unit(&currencies).or(inscribed_unit);
+    let unit = find_only_unit(&currencies)
+        .or(inscribed_unit)
+        .or_else(|| issuer.and_then(|_| votes.infer_unit(&currencies, shape, max_year)));
 
     let piece_type = select_piece_type(sides, shape, value.is_some() && inscribed_unit.is_some());
-    let fields = Fields {
+    Fields {
         piece_type,
         issuer,
         value,
         unit,
         year,
-    };
-    if is_piece(sides, &fields) {
-        fields
-    } else {
-        Fields::default()
     }
 }
 

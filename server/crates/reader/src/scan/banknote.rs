@@ -14,6 +14,12 @@ use crate::side::Side;
 const DETECTOR_EDGE: u32 = 960;
 /// The detector finds very large numerals only in a small image.
 const NUMERAL_DETECTOR_EDGE: u32 = 480;
+/// For a date in small print.
+const FINE_DETECTOR_EDGE: u32 = 1344;
+/// An image with fewer pixels has no detail that the first detection missed.
+const MIN_FINE_PIXELS_PER_UNIT: f32 = 190.0;
+const MAX_DATE_LINE_HEIGHT: f32 = 0.1;
+const MAX_DATE_LINE_WIDTH: f32 = 1.2;
 const MAX_LINE_COUNT: usize = 48;
 /// The number of lines that are read both ways to find which way is up.
 const PROBE_LINE_COUNT: usize = 4;
@@ -33,18 +39,12 @@ pub fn scan_banknote(mut scanner: Scanner) -> Result<Side, ReaderError> {
         horizontal: probe_direction(&mut scanner, &regions, 0.0)?,
         vertical: probe_direction(&mut scanner, &regions, -FRAC_PI_2)?,
     };
-    scanner.read_regions(
-        regions
-            .iter()
-            .flat_map(|region| directions.orient_region(region)),
-    )?;
+    scanner.read_regions(directions.orient_regions(&regions))?;
 
     if is_incomplete(&scanner.side) {
-        let regions = detect_regions(&scanner, NUMERAL_DETECTOR_EDGE)?;
-        let large_regions = regions
-            .iter()
-            .filter(|region| region.height >= MIN_NUMERAL_HEIGHT);
-        scanner.read_regions(large_regions.flat_map(|region| directions.orient_region(region)))?;
+        let mut regions = detect_regions(&scanner, NUMERAL_DETECTOR_EDGE)?;
+        regions.retain(|region| region.height >= MIN_NUMERAL_HEIGHT);
+        scanner.read_regions(directions.orient_regions(&regions))?;
     }
     if is_incomplete(&scanner.side) {
         let windows = list_border_windows(bounds).into_iter();
@@ -59,12 +59,24 @@ pub fn scan_banknote(mut scanner: Scanner) -> Result<Side, ReaderError> {
     if fields.issuer.is_none() {
         scanner.read_regions(list_title_crops(&scanner.side.tokens))?;
     }
-    scanner.read_regions(list_month_crops(&scanner.side.tokens))?;
-    scanner.read_regions(list_date_crops(&scanner.side.tokens))?;
+    read_date(&mut scanner, &directions)?;
     Ok(scanner.side)
 }
 
-/// Many banknotes have no date on their face, so a missing year starts no further pass.
+fn read_date(scanner: &mut Scanner, directions: &Directions) -> Result<(), ReaderError> {
+    let fields = resolve_side(&scanner.side);
+    let has_fine_detail = scanner.canvas.get_pixels_per_unit() >= MIN_FINE_PIXELS_PER_UNIT;
+    if fields.piece_type.is_some() && fields.year.is_none() && has_fine_detail {
+        let mut regions = detect_regions(scanner, FINE_DETECTOR_EDGE)?;
+        regions.retain(|line| {
+            line.height <= MAX_DATE_LINE_HEIGHT && line.width <= MAX_DATE_LINE_WIDTH
+        });
+        scanner.read_regions(directions.orient_regions(&regions))?;
+    }
+    scanner.read_regions(list_month_crops(&scanner.side.tokens))?;
+    scanner.read_regions(list_date_crops(&scanner.side.tokens))
+}
+
 fn is_incomplete(side: &Side) -> bool {
     let fields = resolve_side(side);
     fields.value.is_none() || fields.unit.is_none() || fields.issuer.is_none()
@@ -112,6 +124,13 @@ struct Directions {
 }
 
 impl Directions {
+    fn orient_regions(&self, regions: &[Region]) -> Vec<Region> {
+        regions
+            .iter()
+            .flat_map(|region| self.orient_region(region))
+            .collect()
+    }
+
     /// Returns `region` in each direction in which it may be read.
     fn orient_region(&self, region: &Region) -> Vec<Region> {
         let angles = [self.horizontal, self.vertical].into_iter();

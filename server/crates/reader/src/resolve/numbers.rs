@@ -11,6 +11,8 @@ const LEADING_UNIT_AGREEMENT: f32 = 0.3;
 /// Low because many windows lie above a unit, and an emblem in one is read as a numeral.
 const STACKED_NUMERAL_AGREEMENT: f32 = 0.33;
 const MAX_WORD_COUNT: usize = 4;
+/// Far more than a piece has. It bounds the time spent on a page full of number words.
+const MAX_NUMBER_COUNT: usize = 2000;
 const MIN_MULTIPLIER: f64 = 100.0;
 
 #[derive(Clone, Debug)]
@@ -47,12 +49,7 @@ impl<'a> Number<'a> {
             ),
             // The converse is allowed: a plural whose last letter is illegible reads as a singular.
             UnitForm::Plural if self.value <= 1.0 => 0.0,
-            _ if self
-                .language
-                .is_some_and(|language| !unit.is_counted_in(language)) =>
-            {
-                0.0
-            }
+            _ if !self.is_numeral() && !is_in_language_of(first, unit) => 0.0,
             _ if self.is_numeral() && first.is_above(token) => STACKED_NUMERAL_AGREEMENT,
             _ if self.is_followed_by(token) => 1.0,
             _ if token.is_before(first) || token.is_above(first) => LEADING_UNIT_AGREEMENT,
@@ -112,6 +109,9 @@ pub fn list_numbers(side: &Side) -> Vec<Number<'_>> {
         });
         readings.dedup_by_key(|number| number.value);
         numbers.extend(readings);
+        if numbers.len() >= MAX_NUMBER_COUNT {
+            break;
+        }
     }
     numbers
         .iter()
@@ -172,6 +172,13 @@ fn extend_number<'a>(number: Number<'a>, side: &'a Side, output: &mut Vec<Number
         }
     }
     output.push(number);
+}
+
+fn is_in_language_of(word: &Token, unit: &Unit) -> bool {
+    word.phrase.meanings.iter().any(|meaning| match meaning {
+        Meaning::NumberWord { language, .. } => unit.is_counted_in(language),
+        _ => false,
+    })
 }
 
 fn find_word_value(token: &Token, expected_language: Option<&str>) -> Option<f64> {

@@ -90,6 +90,19 @@ fn cent_before_a_unit_is_the_number_100() {
 }
 
 #[test]
+fn number_word_of_two_languages_counts_a_unit_of_either() {
+    assert_eq!(
+        get_denomination(&resolve_coin(&["UN FRANC"])),
+        Some((1.0, "franc"))
+    );
+}
+
+#[test]
+fn short_number_word_does_not_count_a_unit_of_another_language() {
+    assert_eq!(resolve_coin(&["ESPAÑA", "ON PESETAS"]).value, None);
+}
+
+#[test]
 fn fraction_in_words_is_a_value() {
     assert_eq!(
         get_denomination(&resolve_coin(&["HALF DOLLAR"])),

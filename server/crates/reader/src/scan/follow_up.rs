@@ -1,9 +1,8 @@
 //! Regions to read again, chosen from the tokens found so far. The recogniser is much more accurate
 //! on a tight crop than on a long line.
 
-use crate::lexicon::numerals::COMMON_YEARS;
-
 use crate::lexicon::data::Topic;
+use crate::lexicon::numerals::COMMON_YEARS;
 use crate::region::{Baseline, Region};
 use crate::side::Token;
 
@@ -19,6 +18,8 @@ const ARC_CROPS: [(f32, f32); 3] = [(-0.18, 0.75), (0.15, 0.75), (0.0, 1.0)];
 const MIN_UNIT_CONFIDENCE: f32 = 0.25;
 /// Width and height of the windows above a unit.
 const VALUE_WINDOWS: [(f32, f32); 3] = [(0.8, 0.4), (0.9, 0.65), (1.1, 0.95)];
+/// Below one half, so that a window slightly overlaps the unit.
+const VALUE_WINDOW_RISE: f32 = 0.45;
 /// How far the value can be from its unit along the baseline.
 const VALUE_DISTANCE: f32 = 0.6;
 const RIM_VALUE_DISTANCE: f32 = 1.3;
@@ -68,7 +69,7 @@ pub fn list_value_crops(tokens: &[Token]) -> Vec<Region> {
     crops.extend(VALUE_WINDOWS.map(|(width, height)| Region {
         width,
         height,
-        ..unit.shift_down(-0.45 * (unit.height + height))
+        ..unit.shift_down(-VALUE_WINDOW_RISE * (unit.height + height))
     }));
     crops
 }

@@ -56,7 +56,7 @@ export class ShopItemWriter {
     const { stock, ...patch } = this.pickEditedFields(fields);
     const savedItem = await updateShopItem(this.api, this.itemId, {
       ...patch,
-      stock: stock === undefined ? undefined : await this.resolveStock(stock),
+      ...(stock !== undefined && (await this.buildStockPatch(stock))),
       status: this.original ? undefined : 'active',
       photoIds: photos.map(photo => photo.id),
     });
@@ -125,19 +125,19 @@ export class ShopItemWriter {
   }
 
   /**
-   * Returns the `stock` to send, or undefined to keep the server's. A sent
-   * value overwrites the reservations made since the seller saw `knownStock`.
+   * A new `stock` would overwrite the reservations made since the seller saw
+   * `knownStock`. `expectedStock` covers those made after this check.
    */
-  private async resolveStock(stock: number) {
+  private async buildStockPatch(stock: number) {
     const { stock: currentStock } = await fetchShopItem(this.api, this.itemId);
     if (currentStock === stock) {
-      return undefined;
+      return {};
     }
     if (currentStock !== this.knownStock) {
       this.knownStock = currentStock;
       throw new StockConflictError(currentStock);
     }
-    return stock;
+    return { stock, expectedStock: currentStock };
   }
 
   private async cacheUploads(photos: DisplayPhoto[]) {

@@ -58,9 +58,13 @@ function createItemRoutes({ items, pageSize }) {
     },
     'PATCH /shop/items/:id': ({
       params,
-      body: { photoIds = [], ...fields },
+      body: { photoIds = [], expectedStock, ...fields },
     }) => {
-      const item = Object.assign(findRow(items, params.id), fields);
+      const item = findRow(items, params.id);
+      if (expectedStock !== undefined && expectedStock !== item.stock) {
+        throw new HttpError(409, 'stock_changed');
+      }
+      Object.assign(item, fields);
       item.photos.sort(
         (left, right) => photoIds.indexOf(left.id) - photoIds.indexOf(right.id),
       );

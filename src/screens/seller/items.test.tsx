@@ -191,6 +191,19 @@ describe('an existing item', () => {
 });
 
 describe('stock that an order reserves during an edit', () => {
+  it('is kept when the order arrives during the save', async () => {
+    const { item, phone } = await openItem({ stock: 1 });
+    await typeText('Stock', '2');
+    phone.intercept('PATCH /shop/items', forward => {
+      item.stock = 0;
+      return forward();
+    });
+
+    await pressButton('Save');
+
+    expect(item.stock).toBe(0);
+  });
+
   it('stays reserved when another field is saved', async () => {
     const { item, phone } = await openItem({ stock: 1 });
     await typeText('Price', '15');

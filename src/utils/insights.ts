@@ -1,6 +1,6 @@
 import type { LocalPiece } from '../types/piece';
 import { toCents } from './money';
-import { compareValues } from './sortedArray';
+import { compareValues, insertSorted } from './sortedArray';
 
 /** Counts the pieces by key, leaving out those whose key is null. */
 export function countPieces<Key>(
@@ -76,15 +76,19 @@ export function listMostValuable(
   currency: string,
   limit: number,
 ) {
-  return pieces
-    .flatMap(piece => {
-      const amount = piece.sellingPrice ?? piece.pricePaid;
-      return piece.currency === currency && amount
-        ? { piece, amount, cents: toCents(amount) }
-        : [];
-    })
-    .sort((left, right) => compareValues(right.cents, left.cents))
-    .slice(0, limit);
+  const ranking: { piece: LocalPiece; amount: string; cents: bigint }[] = [];
+  for (const piece of pieces) {
+    const amount = piece.sellingPrice ?? piece.pricePaid;
+    if (piece.currency === currency && amount) {
+      insertSorted(
+        ranking,
+        { piece, amount, cents: toCents(amount) },
+        (left, right) => compareValues(right.cents, left.cents),
+      );
+      ranking.splice(limit);
+    }
+  }
+  return ranking;
 }
 
 /** The currencies that any price is in, `defaultCurrency` first. */

@@ -1,10 +1,11 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Condition, Language, PieceType } from '../types/api';
 import type { DisplayPiece } from '../types/piece';
 import { findIssuer, listSearchNames } from './issuers';
 import { toCents } from './money';
 import { getCountryKey, getCountryName } from './pieceLabels';
 import { compareValues } from './sortedArray';
-import { createMatcher, normalizeText } from './text';
+import { normalizeText, splitWords } from './text';
 
 export const SORT_ORDERS = ['dateAdded', 'country', 'year', 'value'] as const;
 export type SortOrder = (typeof SORT_ORDERS)[number];
@@ -57,11 +58,27 @@ function getSearchText(piece: DisplayPiece) {
   return text;
 }
 
+/** Memoised, so a keystroke scans only the matches of the keystroke before it. */
+const filterByWordPrefix = weakMapMemoize(
+  (pieces: DisplayPiece[], prefix: string): DisplayPiece[] => {
+    if (prefix === '') {
+      return pieces;
+    }
+    const wordStart = ` ${prefix}`;
+    return filterByWordPrefix(pieces, prefix.slice(0, -1)).filter(piece =>
+      getSearchText(piece).includes(wordStart),
+    );
+  },
+);
+
 export function filterPieces(
   pieces: DisplayPiece[],
   { searchText, type, countryKey, condition }: PieceQuery,
 ) {
   let matches = pieces;
+  for (const word of splitWords(searchText)) {
+    matches = filterByWordPrefix(matches, word);
+  }
   if (type) {
     matches = matches.filter(piece => piece.type === type);
   }
@@ -70,10 +87,6 @@ export function filterPieces(
   }
   if (countryKey) {
     matches = matches.filter(piece => getCountryKey(piece) === countryKey);
-  }
-  if (searchText) {
-    const matchesSearch = createMatcher(searchText);
-    matches = matches.filter(piece => matchesSearch(getSearchText(piece)));
   }
   return matches;
 }

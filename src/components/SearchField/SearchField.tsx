@@ -7,6 +7,8 @@ import { Icon } from '../Icon/Icon';
 import { IconButton } from '../IconButton/IconButton';
 import { useStyles } from './styles';
 
+const MAX_SEARCH_LENGTH = 100;
+
 interface Props {
   value: string;
   placeholder: string;
@@ -28,6 +30,7 @@ export function SearchField({ value, placeholder, onChangeText }: Props) {
         autoCorrect={false}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxLength={MAX_SEARCH_LENGTH}
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
         returnKeyType="search"

@@ -19,7 +19,7 @@ import {
 
 const INITIAL_PIECE_COUNT = 100;
 /** Small enough that touches are handled between two batches. */
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 500;
 
 /** Loads what the first screen needs: unsent work and the newest pieces. */
 export function loadInitialCollection(userId: string): AppThunk {

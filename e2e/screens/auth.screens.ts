@@ -39,3 +39,16 @@ test('forced sign-out', async ({ page, account, t, captureScreen }) => {
   await getText(page, t('auth.sessionEnded.expired')).waitFor();
   await captureScreen('auth-session-ended');
 });
+
+test('crash', async ({ page, t, captureScreen, consoleProblems }) => {
+  await page.addInitScript(() => {
+    indexedDB.open = () => {
+      throw new Error('injected by the test');
+    };
+  });
+  await openApp(page);
+  await getText(page, t('common.crashMessage')).waitFor();
+  await captureScreen('crash');
+  // React logs each error that a boundary catches.
+  consoleProblems.length = 0;
+});

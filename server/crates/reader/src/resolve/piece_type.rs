@@ -47,7 +47,7 @@ pub fn is_piece(sides: &[Side], fields: &Fields) -> bool {
         Some(PieceType::Banknote) | None => {
             let signs = [
                 fields.issuer.is_some()
-                    && list_tokens(sides, MIN_WORD_CONFIDENCE).any(names_issuer),
+                    && list_tokens(sides, MIN_WORD_CONFIDENCE).any(has_issuer_name),
                 fields.value.is_some(),
                 list_tokens(sides, MIN_WORD_CONFIDENCE).any(|token| token.phrase.is_unit_word()),
                 has_topic(sides, Topic::Banknote),
@@ -57,7 +57,7 @@ pub fn is_piece(sides: &[Side], fields: &Fields) -> bool {
     }
 }
 
-fn names_issuer(token: &Token) -> bool {
+fn has_issuer_name(token: &Token) -> bool {
     token
         .phrase
         .meanings

@@ -15,8 +15,10 @@ export function useLiveQueryKey(
   const queryClient = useQueryClient();
   useEffect(
     () =>
-      eventSocket.subscribe(receivedType => {
+      eventSocket.subscribe(async receivedType => {
         if (receivedType === eventType || receivedType === 'ready') {
+          // Invalidation alone keeps a first fetch that predates the event.
+          await queryClient.cancelQueries({ queryKey });
           queryClient.invalidateQueries({ queryKey });
         }
       }),

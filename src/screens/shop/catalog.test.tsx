@@ -128,6 +128,21 @@ describe('Item Detail', () => {
     expect(screen.queryByRole('button', { name: 'Add another' })).toBeNull();
   });
 
+  it('shows a change that is made while the item first loads', async () => {
+    const { items, phone } = await openShop({ items: [{}] });
+    const removeInterceptor = phone.intercept(
+      'GET /shop/items/',
+      () => new Promise(() => {}),
+    );
+    await pressButton('Duro');
+    removeInterceptor();
+
+    items[0].status = 'archived';
+    await settle(() => phone.receiveEvent('shop_items'));
+
+    expect(screen.getByText('No longer for sale')).toBeOnTheScreen();
+  });
+
   it('says so when the open item is archived', async () => {
     const { items, phone } = await openShop({ items: [{}] });
     await pressButton('Duro');

@@ -17,7 +17,8 @@ import { useStyles } from './styles';
 
 /** The height of the texts and buttons. The rings, twice the logo, get the rest. */
 const BODY_HEIGHT = 310;
-const MIN_LOGO_SIZE = 96;
+const BANNER_HEIGHT = 90;
+const MIN_LOGO_SIZE = 72;
 
 export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
   const { t } = useTranslation();
@@ -28,7 +29,11 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
   const endReason = useAppSelector(state => state.session.endReason);
   const otherLanguage = useLanguage() === 'es' ? 'en' : 'es';
   const freeHeight =
-    useWindowDimensions().height - insets.top - insets.bottom - BODY_HEIGHT;
+    useWindowDimensions().height -
+    insets.top -
+    insets.bottom -
+    BODY_HEIGHT -
+    (endReason ? BANNER_HEIGHT : 0);
   const logoSize = Math.max(MIN_LOGO_SIZE, Math.round(freeHeight / 2));
   return (
     <ScrollView

@@ -1,9 +1,5 @@
 import { type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
-
-interface CursorPage {
-  cursor: string | null;
-  hasMore: boolean;
-}
+import { type CursorPage, getNextCursor } from '../services/api/cursor';
 
 /** A list that the server pages by cursor. `data` holds the loaded rows. */
 export function useCursorQuery<Page extends CursorPage, Row>(
@@ -15,7 +11,7 @@ export function useCursorQuery<Page extends CursorPage, Row>(
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => (page.hasMore ? page.cursor : null),
+    getNextPageParam: page => getNextCursor(page),
     select: ({ pages }) => pages.flatMap(getRows),
   });
 }

@@ -5,7 +5,8 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { hasErrorCode } from '../services/api/errors';
-import { fetchSharedPieces, getNextCursor } from '../services/api/sharing';
+import { getNextCursor } from '../services/api/cursor';
+import { fetchSharedPieces } from '../services/api/sharing';
 import type { SharedPiece, SharedPiecePage } from '../types/api';
 import { useServices } from './useServices';
 import { useSharedCollection } from './useSharedCollections';

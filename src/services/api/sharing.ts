@@ -9,19 +9,13 @@ import {
   zViewerPage,
 } from '../../types/api';
 import type { ApiClient } from './ApiClient';
+import { getNextCursor } from './cursor';
 
 const VIEWER_PAGE_SIZE = 20;
 const COLLECTION_PAGE_SIZE = 100;
 /** Small, so that the time to the first tile is the same for any collection. */
 export const FIRST_PIECE_PAGE_SIZE = 100;
 const PIECE_PAGE_SIZE = 500;
-
-export function getNextCursor(page: {
-  cursor: string | null;
-  hasMore: boolean;
-}) {
-  return page.hasMore ? page.cursor : null;
-}
 
 export function fetchShareCode(api: ApiClient) {
   return api.sendRequest({ url: '/share/code', schema: zShareCode });

@@ -10,10 +10,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedScrollHandler,
-  useSharedValue,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar } from '../../components/Avatar/Avatar';
 import { GradientHeader } from '../../components/GradientHeader/GradientHeader';
@@ -21,6 +18,7 @@ import { ListRow } from '../../components/ListRow/ListRow';
 import { ListSection } from '../../components/ListSection/ListSection';
 import { StatusBarCover } from '../../components/StatusBarCover/StatusBarCover';
 import { Text } from '../../components/Text/Text';
+import { useScrollTracking } from '../../hooks/useScrollTracking';
 import { useSession } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { TabScreenProps } from '../../types/navigation';
@@ -39,10 +37,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
     null,
   );
   const closeSheet = () => setOpenSheet(null);
-  const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler(event =>
-    scrollOffset.set(event.contentOffset.y),
-  );
+  const { scrollOffset, handleScroll } = useScrollTracking();
   return (
     <View style={styles.fill}>
       <Animated.ScrollView

@@ -4,10 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type FlatList, View } from 'react-native';
-import Animated, {
-  useAnimatedScrollHandler,
-  useSharedValue,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
@@ -18,6 +15,7 @@ import { Skeleton, SkeletonBlock } from '../../components/Skeleton/Skeleton';
 import { StatusBarCover } from '../../components/StatusBarCover/StatusBarCover';
 import { Text } from '../../components/Text/Text';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useScrollTracking } from '../../hooks/useScrollTracking';
 import { useSharedCollections } from '../../hooks/useSharedCollections';
 import { radius } from '../../styles';
 import type { SharedCollection } from '../../types/api';
@@ -36,10 +34,7 @@ export function SharedWithMeScreen({
   const isOnline = useIsOnline();
   const { data, error, isPending, refetch } = useSharedCollections();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler(event =>
-    scrollOffset.set(event.contentOffset.y),
-  );
+  const { scrollOffset, handleScroll } = useScrollTracking();
   const isUnavailable = !isOnline || error !== null;
   const collections = isUnavailable ? [] : (data ?? []);
 

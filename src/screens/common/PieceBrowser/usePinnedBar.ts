@@ -1,10 +1,7 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import {
-  useAnimatedScrollHandler,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { useAnimatedStyle } from 'react-native-reanimated';
+import { useScrollTracking } from '../../../hooks/useScrollTracking';
 
 /**
  * Moves a bar with the end of a list's header until it reaches `topInset`.
@@ -13,7 +10,7 @@ import {
 export function usePinnedBar(topInset: number) {
   const [headerHeight, setHeaderHeight] = useState<number | null>(null);
   const [barHeight, setBarHeight] = useState(0);
-  const scrollOffset = useSharedValue(0);
+  const { scrollOffset, handleScroll } = useScrollTracking();
   return {
     barHeight,
     scrollOffset,
@@ -28,9 +25,7 @@ export function usePinnedBar(topInset: number) {
         },
       ],
     })),
-    handleScroll: useAnimatedScrollHandler(event =>
-      scrollOffset.set(event.contentOffset.y),
-    ),
+    handleScroll,
     measureHeader: (event: LayoutChangeEvent) =>
       setHeaderHeight(event.nativeEvent.layout.height),
     measureBar: (event: LayoutChangeEvent) =>

@@ -8,14 +8,14 @@ const METRICS = {
 };
 
 const FRAME_DURATION_MS = 16;
-const SETTLE_FRAME_COUNT = 4;
+const FRAME_COUNT = 4;
 
 /** Runs `action` and then a few frames of fake time, with all due promises. */
-export async function settle(action = () => {}) {
+export async function advanceFrames(action = () => {}) {
   await act(async () => {
     action();
   });
-  for (let frame = 0; frame < SETTLE_FRAME_COUNT; frame += 1) {
+  for (let frame = 0; frame < FRAME_COUNT; frame += 1) {
     await act(() => jest.advanceTimersByTimeAsync(FRAME_DURATION_MS));
   }
 }
@@ -23,13 +23,13 @@ export async function settle(action = () => {}) {
 /** Starts the whole app on `phone`, signed in or not. */
 export async function launchApp(phone) {
   render(<App services={phone.createServices()} initialMetrics={METRICS} />);
-  await settle();
+  await advanceFrames();
 }
 
 /** Kills the app, so that no clean-up reaches the storage, and starts it again. */
 export async function restartApp(phone) {
   const storedEntries = new Map(phone.storage.entries);
-  await settle(screen.unmount);
+  await advanceFrames(screen.unmount);
   phone.storage.entries = storedEntries;
   await launchApp(phone);
 }
@@ -44,7 +44,7 @@ export async function renderApp(options) {
 /** A sheet or an editor is last in the tree, after the screen that it covers. */
 function pressByRole(role, name) {
   const element = screen.getAllByRole(role, { name }).at(-1);
-  return settle(() => fireEvent.press(element));
+  return advanceFrames(() => fireEvent.press(element));
 }
 
 export const pressButton = name => pressByRole('button', name);
@@ -57,5 +57,5 @@ export function getField(label) {
 
 export function typeText(label, text) {
   const field = getField(label);
-  return settle(() => fireEvent.changeText(field, text));
+  return advanceFrames(() => fireEvent.changeText(field, text));
 }

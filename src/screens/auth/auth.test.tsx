@@ -6,7 +6,7 @@ import {
   launchApp,
   pressButton,
   renderApp,
-  settle,
+  advanceFrames,
   typeText,
 } from '../../../test/renderApp';
 
@@ -82,7 +82,7 @@ describe('signing up', () => {
 
     await submitSignUp();
     await pressButton('Create account');
-    await settle(request.release);
+    await advanceFrames(request.release);
 
     expect(server.listRequests('POST /auth/signup')).toHaveLength(1);
   });
@@ -130,7 +130,7 @@ it('explains a forced sign-out', async () => {
   const { server, phone } = await renderApp();
   server.revokeSessions();
 
-  await settle(() => phone.receiveEvent('pieces'));
+  await advanceFrames(() => phone.receiveEvent('pieces'));
 
   expect(screen.getByText(/Your session has ended/)).toBeVisible();
 });

@@ -4,7 +4,7 @@ import {
   pressButton,
   renderApp,
   selectOption,
-  settle,
+  advanceFrames,
   typeText,
 } from '../../../test/renderApp';
 
@@ -101,7 +101,7 @@ describe('the grid', () => {
     const propsBefore = listTileProps();
 
     server.pieces.updatePiece(user, pieces[2].id, { year: 1970 });
-    await settle(() => phone.receiveEvent('pieces'));
+    await advanceFrames(() => phone.receiveEvent('pieces'));
 
     expect(
       listTileProps().filter(props => !propsBefore.includes(props)).length,
@@ -112,7 +112,7 @@ describe('the grid', () => {
 it('shows a quiet banner while offline', async () => {
   const { phone } = await renderApp({ pieces: [PESETAS] });
 
-  await settle(() => phone.setOnline(false));
+  await advanceFrames(() => phone.setOnline(false));
 
   expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
 });
@@ -133,7 +133,7 @@ describe('Piece Detail', () => {
     await pressButton('5 pesetas');
 
     server.pieces.deletePiece(user, pieces[0].id);
-    await settle(() => phone.receiveEvent('pieces'));
+    await advanceFrames(() => phone.receiveEvent('pieces'));
 
     expect(screen.getByText('This piece was deleted')).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import { openEditor } from '../../../test/openEditor';
 import {
   getField,
   pressButton,
-  settle,
+  advanceFrames,
   typeText,
 } from '../../../test/renderApp';
 
@@ -27,7 +27,7 @@ it('keeps a typed year when the analysis returns', async () => {
   await pressButton('Camera');
   await typeText('Year', '1970');
 
-  await settle(request.release);
+  await advanceFrames(request.release);
 
   expect(getField('Year')).toHaveDisplayValue('1970');
 });
@@ -71,7 +71,7 @@ it('ignores the reading of a photo that was removed meanwhile', async () => {
   await pressButton('Photo 1 of 1');
   await pressButton('Remove photo');
 
-  await settle(request.release);
+  await advanceFrames(request.release);
 
   expect(getField('Denomination')).toHaveDisplayValue('');
 });
@@ -87,21 +87,21 @@ it('saves an unreadable photo as failed', async () => {
 
 it('resumes by itself when the network returns', async () => {
   const { phone } = await openEditor();
-  await settle(() => phone.setOnline(false));
+  await advanceFrames(() => phone.setOnline(false));
   await pressButton('Camera');
 
-  await settle(() => phone.setOnline(true));
+  await advanceFrames(() => phone.setOnline(true));
 
   expect(getField('Denomination')).toHaveDisplayValue('100 pesetas');
 });
 
 it('leaves the reading to the server for a piece saved offline', async () => {
   const { phone, listServerPieces } = await openEditor();
-  await settle(() => phone.setOnline(false));
+  await advanceFrames(() => phone.setOnline(false));
   await pressButton('Camera');
   await pressButton('Save');
 
-  await settle(() => phone.setOnline(true));
+  await advanceFrames(() => phone.setOnline(true));
 
   expect(listServerPieces()).toMatchObject([
     { aiStatus: 'pending', photos: [{}] },

@@ -4,7 +4,7 @@ import { buildPhoto } from '../../../test/factories';
 import {
   pressButton,
   renderApp,
-  settle,
+  advanceFrames,
   typeText,
 } from '../../../test/renderApp';
 
@@ -26,7 +26,7 @@ async function openPiece(photoCount = 1) {
 
 const openViewer = () => pressButton('View full screen');
 const getToggle = () => screen.getByRole('switch', { name: 'Magnifier 2.5×' });
-const toggleMagnifier = () => settle(() => fireEvent.press(getToggle()));
+const toggleMagnifier = () => advanceFrames(() => fireEvent.press(getToggle()));
 const getImageUri = testId => screen.getByTestId(testId).props.source.uri;
 
 beforeEach(() => setWindow(PORTRAIT));
@@ -64,7 +64,7 @@ describe.each([
   it('keeps its layout size in landscape', async () => {
     await openMagnifier();
 
-    await settle(() => setWindow(LANDSCAPE));
+    await advanceFrames(() => setWindow(LANDSCAPE));
 
     expect(screen.getByTestId(testId)).toHaveStyle(FULL_LAYOUT_SIZE);
   });
@@ -109,7 +109,7 @@ describe('without the full file', () => {
 
   it('shows the cached copy offline, without the magnifier', async () => {
     const { phone } = await openPiece();
-    await settle(() => phone.setOnline(false));
+    await advanceFrames(() => phone.setOnline(false));
 
     await openViewer();
 
@@ -120,10 +120,10 @@ describe('without the full file', () => {
 
   it('downloads it when the connection returns', async () => {
     const { phone } = await openPiece();
-    await settle(() => phone.setOnline(false));
+    await advanceFrames(() => phone.setOnline(false));
     await openViewer();
 
-    await settle(() => phone.setOnline(true));
+    await advanceFrames(() => phone.setOnline(true));
 
     expect(screen.getByTestId('viewer-full-image')).toBeOnTheScreen();
   });
@@ -143,7 +143,7 @@ describe('without the full file', () => {
     await openPiece();
     await openViewer();
 
-    await settle(() =>
+    await advanceFrames(() =>
       fireEvent(screen.getByTestId('viewer-full-image'), 'error'),
     );
 
@@ -156,7 +156,7 @@ describe('without the full file', () => {
 describe('an unsent photo', () => {
   async function openUnsentPhoto() {
     const { phone } = await renderApp();
-    await settle(() => phone.setOnline(false));
+    await advanceFrames(() => phone.setOnline(false));
     await pressButton('New piece');
     await pressButton('Gallery');
     await typeText('Denomination', '2 reales');
@@ -176,10 +176,10 @@ describe('an unsent photo', () => {
 
   it('is read from the cache once its upload has moved the file', async () => {
     const { phone } = await openUnsentPhoto();
-    await settle(() => phone.setOnline(true));
+    await advanceFrames(() => phone.setOnline(true));
     await toggleMagnifier();
 
-    await settle(() =>
+    await advanceFrames(() =>
       fireEvent(screen.getByTestId('viewer-lens-image'), 'error'),
     );
 

@@ -5,7 +5,7 @@ import {
   getField,
   pressButton,
   selectOption,
-  settle,
+  advanceFrames,
   typeText,
 } from '../../../test/renderApp';
 
@@ -208,7 +208,7 @@ describe('stock that an order reserves during an edit', () => {
     const { item, phone } = await openItem({ stock: 1 });
     await typeText('Price', '15');
     item.stock = 0;
-    await settle(() => phone.receiveEvent('shop_items'));
+    await advanceFrames(() => phone.receiveEvent('shop_items'));
 
     await pressButton('Save');
 

@@ -5,7 +5,7 @@ import {
   renderApp,
   restartApp,
   selectOption,
-  settle,
+  advanceFrames,
   typeText,
 } from '../../../test/renderApp';
 
@@ -23,7 +23,7 @@ async function confirmDeletion(text = 'delete') {
 
 it('switches the language while offline, and keeps it after a restart', async () => {
   const { phone } = await openSettings();
-  await settle(() => phone.setOnline(false));
+  await advanceFrames(() => phone.setOnline(false));
   await pressButton(/Language/);
 
   await selectOption('Español');
@@ -80,7 +80,7 @@ it('changes the password', async () => {
 
 it('warns about unsent work before signing out', async () => {
   const { phone } = await openSettings();
-  await settle(() => phone.setOnline(false));
+  await advanceFrames(() => phone.setOnline(false));
   await pressButton('New piece');
   await typeText('Denomination', '1 peso');
   await pressButton('Save');

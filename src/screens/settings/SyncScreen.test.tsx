@@ -3,13 +3,13 @@ import {
   openTab,
   pressButton,
   renderApp,
-  settle,
+  advanceFrames,
   typeText,
 } from '../../../test/renderApp';
 
 async function editOffline() {
   const scenario = await renderApp({ pieces: [{}] });
-  await settle(() => scenario.phone.setOnline(false));
+  await advanceFrames(() => scenario.phone.setOnline(false));
   await pressButton('5 pesetas');
   await pressButton('Edit');
   await typeText('Year', '1957');
@@ -22,7 +22,7 @@ async function editOffline() {
 async function openRejection() {
   const scenario = await editOffline();
   scenario.server.pieces.deletePiece(scenario.user, scenario.pieces[0].id);
-  await settle(() => scenario.phone.setOnline(true));
+  await advanceFrames(() => scenario.phone.setOnline(true));
   await pressButton(/Couldn't be synced/);
   return scenario;
 }

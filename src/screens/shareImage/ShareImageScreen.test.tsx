@@ -5,7 +5,7 @@ import {
   launchApp,
   pressButton,
   selectOption,
-  settle,
+  advanceFrames,
   typeText,
 } from '../../../test/renderApp';
 import { createScenario } from '../../../test/scenario';
@@ -34,7 +34,7 @@ async function openPiece(fields, watermarkText) {
 async function openPieceOffline() {
   const { phone } = await createPieceScenario();
   await launchApp(phone);
-  await settle(() => phone.setOnline(false));
+  await advanceFrames(() => phone.setOnline(false));
   await pressButton(TILE);
 }
 
@@ -45,7 +45,7 @@ async function openPreview(menuItem) {
 
 const getPreview = () => screen.getByLabelText('Preview of the image');
 const getPhoto = () => within(getPreview()).UNSAFE_getByType(Image);
-const loadPhoto = () => settle(() => fireEvent(getPhoto(), 'load'));
+const loadPhoto = () => advanceFrames(() => fireEvent(getPhoto(), 'load'));
 
 describe('Share as image', () => {
   it('shows the public facts and no price or private field', async () => {
@@ -147,7 +147,7 @@ describe('Share as image', () => {
     await openPiece();
     await openPreview(CARD);
 
-    await settle(() => fireEvent(getPhoto(), 'error'));
+    await advanceFrames(() => fireEvent(getPhoto(), 'error'));
 
     expect(getPhoto().props.source.uri).toContain('_medium');
   });
@@ -199,7 +199,7 @@ describe('Send photo with watermark', () => {
 
   it('uses the medium copy offline, and says so', async () => {
     const { phone } = await openPiece();
-    await settle(() => phone.setOnline(false));
+    await advanceFrames(() => phone.setOnline(false));
 
     await openPreview(WATERMARK);
 
@@ -220,7 +220,7 @@ describe('Send photo with watermark', () => {
     await openPreview(WATERMARK);
 
     server.pieces.replacePhotos(user, pieces[0].id, []);
-    await settle(() => phone.receiveEvent('pieces'));
+    await advanceFrames(() => phone.receiveEvent('pieces'));
 
     expect(screen.getByText('Nothing to share')).toBeOnTheScreen();
   });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { launchApp, pressButton, settle } from '../../../test/renderApp';
+import { launchApp, pressButton, advanceFrames } from '../../../test/renderApp';
 import { createSharingScenario } from '../../../test/sharingScenario';
 
 /** The user has the code K7QM4XR1, redeemed by one user per `viewerNames`. */
@@ -22,7 +22,7 @@ function getPriceToggle() {
 }
 
 function enablePriceToggle() {
-  return settle(() => fireEvent(getPriceToggle(), 'valueChange', true));
+  return advanceFrames(() => fireEvent(getPriceToggle(), 'valueChange', true));
 }
 
 describe('a private collection', () => {
@@ -126,7 +126,7 @@ describe('an active code', () => {
     const { phone } = await createOwnerScenario();
     await openScreen(phone);
 
-    await settle(() => phone.setOnline(false));
+    await advanceFrames(() => phone.setOnline(false));
 
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Revoke' })).toBeNull();
@@ -162,7 +162,7 @@ describe('the list of viewers', () => {
     await openScreen(phone);
 
     share.viewers.add(server.addUser({ displayName: 'Marta' }));
-    await settle(() => phone.receiveEvent('share_code'));
+    await advanceFrames(() => phone.receiveEvent('share_code'));
 
     expect(screen.getByText('Marta')).toBeOnTheScreen();
   });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, settle, typeText } from '../../../test/renderApp';
+import { pressButton, advanceFrames, typeText } from '../../../test/renderApp';
 import {
   createViewerScenario,
   openSharedCollection,
@@ -83,7 +83,7 @@ it('shows a piece that the owner adds', async () => {
   await openSharedCollection(phone);
 
   server.pieces.insertPiece(share.owner, { denomination: '1 thaler' });
-  await settle(() => phone.receiveEvent('shared_collections'));
+  await advanceFrames(() => phone.receiveEvent('shared_collections'));
 
   expect(screen.getByText('1 thaler')).toBeOnTheScreen();
 });
@@ -116,7 +116,7 @@ describe('a shared piece', () => {
     phone.holdRequests(piecesRoute);
 
     share.showSellingPrice = false;
-    await settle(() => phone.receiveEvent('shared_collections'));
+    await advanceFrames(() => phone.receiveEvent('shared_collections'));
 
     expect(screen.queryByText('€55.00')).toBeNull();
   });
@@ -126,7 +126,7 @@ describe('a shared piece', () => {
     const [piece] = server.pieces.listPieces(share.owner);
 
     server.pieces.deletePiece(share.owner, piece.id);
-    await settle(() => phone.receiveEvent('shared_collections'));
+    await advanceFrames(() => phone.receiveEvent('shared_collections'));
 
     expect(screen.getByText('This piece is gone')).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   getField,
   pressButton,
-  settle,
+  advanceFrames,
   typeText,
 } from '../../../test/renderApp';
 import {
@@ -81,8 +81,8 @@ describe('the code field', () => {
     await openSharedTab(phone);
     await typeText("Friend's code", 'K7QM');
 
-    await settle(() => phone.setOnline(false));
-    await settle(() => phone.setOnline(true));
+    await advanceFrames(() => phone.setOnline(false));
+    await advanceFrames(() => phone.setOnline(true));
 
     expect(getField("Friend's code")).toHaveDisplayValue('K7QM');
   });
@@ -117,7 +117,7 @@ describe('the list of collections', () => {
     const { phone } = await createViewerScenario();
     await openSharedTab(phone);
 
-    await settle(() => phone.setOnline(false));
+    await advanceFrames(() => phone.setOnline(false));
 
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
     expect(screen.queryByText('Andrés')).toBeNull();

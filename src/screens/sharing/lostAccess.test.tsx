@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   pressButton,
   restartApp,
-  settle,
+  advanceFrames,
   typeText,
 } from '../../../test/renderApp';
 import {
@@ -16,7 +16,7 @@ const EXPLANATION = /no longer shared with you/;
 
 function revokeWithEvent({ phone, shares }, { owner }) {
   shares.revokeCode(owner);
-  return settle(() => phone.receiveEvent('shared_collections'));
+  return advanceFrames(() => phone.receiveEvent('shared_collections'));
 }
 
 describe('open screens', () => {
@@ -39,7 +39,7 @@ describe('open screens', () => {
     await openSharedCollection(phone);
 
     shares.revokeCode(share.owner);
-    await settle(heldRequests.release);
+    await advanceFrames(heldRequests.release);
 
     expect(screen.getByText(EXPLANATION)).toBeOnTheScreen();
   });
@@ -59,7 +59,7 @@ describe('open screens', () => {
     await openSharedCollection(phone);
 
     phone.failRequests('GET /share/collections');
-    await settle(() => phone.receiveEvent('shared_collections'));
+    await advanceFrames(() => phone.receiveEvent('shared_collections'));
 
     expect(screen.getByText('8 reales')).toBeOnTheScreen();
   });
@@ -93,7 +93,7 @@ describe('cached photos', () => {
     const { phone } = await createViewerScenario();
     await openSharedTab(phone);
 
-    await settle(() => phone.setOnline(false));
+    await advanceFrames(() => phone.setOnline(false));
     await restartApp(phone);
 
     expect(phone.files.listPaths()).toHaveLength(1);
@@ -113,7 +113,7 @@ describe('cached photos', () => {
     await openSharedTab(scenario.phone);
     await revokeWithEvent(scenario, scenario.share);
 
-    await settle(finishDownload);
+    await advanceFrames(finishDownload);
 
     expect(scenario.phone.files.writeCount).toBe(1);
     expect(scenario.phone.files.listPaths()).toEqual([]);

@@ -4,12 +4,12 @@ import {
   openTab,
   pressButton,
   restartApp,
-  settle,
+  advanceFrames,
 } from '../../../test/renderApp';
 
 function changeFirstItem({ items, phone }, fields) {
   Object.assign(items[0], fields);
-  return settle(() => phone.receiveEvent('shop_items'));
+  return advanceFrames(() => phone.receiveEvent('shop_items'));
 }
 
 const getSubtotals = () => screen.getByTestId('subtotals');

@@ -5,7 +5,7 @@ import {
   openTab,
   pressButton,
   restartApp,
-  settle,
+  advanceFrames,
   typeText,
 } from '../../../test/renderApp';
 
@@ -21,7 +21,7 @@ async function loseCheckoutResponse(items) {
   const stopDropping = scenario.phone.dropResponses('POST /orders');
   await pressButton('Send request');
   stopDropping();
-  await settle(() => scenario.phone.receiveEvent('shop_items'));
+  await advanceFrames(() => scenario.phone.receiveEvent('shop_items'));
   return scenario;
 }
 
@@ -116,7 +116,7 @@ describe('the order form', () => {
     await pressButton('Send request');
 
     await pressButton('Back');
-    await settle(release);
+    await advanceFrames(release);
 
     expect(screen.getByText('Request sent')).toBeOnTheScreen();
   });

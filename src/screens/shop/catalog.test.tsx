@@ -4,13 +4,13 @@ import {
   openTab,
   pressButton,
   selectOption,
-  settle,
+  advanceFrames,
   typeText,
 } from '../../../test/renderApp';
 
 async function searchCatalog(text) {
   await typeText('Search', text);
-  await settle(() => jest.advanceTimersByTime(300));
+  await advanceFrames(() => jest.advanceTimersByTime(300));
 }
 
 describe('the catalog', () => {
@@ -64,7 +64,7 @@ describe('the catalog', () => {
   it('loads the next page at the end of the list', async () => {
     await openShop({ items: [{ title: 'Oldest' }, {}, {}], pageSize: 2 });
 
-    await settle();
+    await advanceFrames();
 
     expect(screen.getByText('Oldest')).toBeOnTheScreen();
   });
@@ -72,7 +72,7 @@ describe('the catalog', () => {
   it('shows "You\'re offline" in place of the items', async () => {
     const { phone } = await openShop({ items: [{}] });
 
-    await settle(() => phone.setOnline(false));
+    await advanceFrames(() => phone.setOnline(false));
 
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
     expect(screen.queryByText('Duro')).toBeNull();
@@ -138,7 +138,7 @@ describe('Item Detail', () => {
     removeInterceptor();
 
     items[0].status = 'archived';
-    await settle(() => phone.receiveEvent('shop_items'));
+    await advanceFrames(() => phone.receiveEvent('shop_items'));
 
     expect(screen.getByText('No longer for sale')).toBeOnTheScreen();
   });
@@ -148,7 +148,7 @@ describe('Item Detail', () => {
     await pressButton('Duro');
 
     items[0].status = 'archived';
-    await settle(() => phone.receiveEvent('shop_items'));
+    await advanceFrames(() => phone.receiveEvent('shop_items'));
 
     expect(screen.getByText('No longer for sale')).toBeOnTheScreen();
   });

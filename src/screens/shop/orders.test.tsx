@@ -5,7 +5,7 @@ import {
   openTab,
   pressButton,
   selectOption,
-  settle,
+  advanceFrames,
 } from '../../../test/renderApp';
 import { buildOrder } from '../../../test/shopFactories';
 
@@ -67,7 +67,7 @@ describe('a seller', () => {
     const { orders, phone, user } = await openInbox([]);
 
     orders.push(buildOrder({ sellerId: user.id }));
-    await settle(() => phone.receiveEvent('orders'));
+    await advanceFrames(() => phone.receiveEvent('orders'));
 
     expect(screen.getByText('Order #1001')).toBeOnTheScreen();
     expect(
@@ -125,7 +125,7 @@ describe('a seller', () => {
     const { orders, phone } = await openSellerOrder();
 
     orders.pop();
-    await settle(() => phone.receiveEvent('orders'));
+    await advanceFrames(() => phone.receiveEvent('orders'));
 
     expect(screen.getByText('This order no longer exists')).toBeOnTheScreen();
   });

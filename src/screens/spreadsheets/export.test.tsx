@@ -5,7 +5,7 @@ import {
   openTab,
   pressButton,
   selectOption,
-  settle,
+  advanceFrames,
   typeText,
 } from '../../../test/renderApp';
 import { createScenario } from '../../../test/scenario';
@@ -98,7 +98,7 @@ it('needs a connection', async () => {
   const { phone } = await launchWithPieces();
   await openExport();
 
-  await settle(() => phone.setOnline(false));
+  await advanceFrames(() => phone.setOnline(false));
 
   expect(
     screen.getByRole('heading', { name: "You're offline" }),

@@ -7,7 +7,7 @@ import {
   launchApp,
   pressButton,
   selectOption,
-  settle,
+  advanceFrames,
 } from '../../../test/renderApp';
 import { createScenario } from '../../../test/scenario';
 
@@ -58,7 +58,7 @@ describe('choosing a file', () => {
   it('needs a connection', async () => {
     const { phone } = await openImport();
 
-    await settle(() => phone.setOnline(false));
+    await advanceFrames(() => phone.setOnline(false));
 
     expect(
       screen.getByRole('heading', { name: "You're offline" }),
@@ -226,7 +226,7 @@ describe('importing', () => {
     await pressButton('Back');
     server.addRoutes({ 'POST /imports': () => 'a proxy error page' });
 
-    await settle(request.release);
+    await advanceFrames(request.release);
 
     expect(screen.getByText(/^Couldn't reach the server/)).toBeOnTheScreen();
   });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
+import { FooterRow } from '../../components/FooterRow/FooterRow';
 import { Logo } from '../../components/Logo/Logo';
 import { Screen } from '../../components/Screen/Screen';
 import { ScrollContent } from '../../components/ScrollContent/ScrollContent';
@@ -37,12 +38,19 @@ export function AuthForm({
     <Screen
       onBack={navigation.goBack}
       footer={
-        <Button
-          label={submitLabel}
-          flexGrow={1}
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
+        <>
+          {errorMessage !== undefined && (
+            <FooterRow>
+              <Banner tone="danger" message={errorMessage} />
+            </FooterRow>
+          )}
+          <Button
+            label={submitLabel}
+            flexGrow={1}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
+        </>
       }>
       <ScrollContent>
         <View style={styles.formHeader}>
@@ -54,9 +62,6 @@ export function AuthForm({
           </View>
           <Text color="textSecondary">{subtitle}</Text>
         </View>
-        {errorMessage !== undefined && (
-          <Banner tone="danger" message={errorMessage} />
-        )}
         <Card style={styles.formCard}>{children}</Card>
         {secondaryContent}
       </ScrollContent>

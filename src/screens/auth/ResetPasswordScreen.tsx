@@ -57,6 +57,7 @@ function CodeStep({ email }: { email: string }) {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const showError = useShowError();
+  const [isResending, setIsResending] = useState(false);
   const form = useZodForm(codeSchema, { resetCode: '', password: '' });
   const submission = useSubmit(
     form,
@@ -64,11 +65,13 @@ function CodeStep({ email }: { email: string }) {
     { fieldsByErrorCode: { invalid_reset_code: 'resetCode' } },
   );
 
-  function resendCode() {
-    dispatch(requestPasswordReset(email)).then(
+  async function resendCode() {
+    setIsResending(true);
+    await dispatch(requestPasswordReset(email)).then(
       () => showToast(t('auth.codeResent')),
       showError,
     );
+    setIsResending(false);
   }
 
   return (
@@ -81,6 +84,7 @@ function CodeStep({ email }: { email: string }) {
         <Button
           label={t('auth.resendCode')}
           variant="plain"
+          isLoading={isResending}
           onPress={resendCode}
         />
       }>

@@ -35,14 +35,21 @@ async function submitSignIn({ email, password }) {
   await pressButton('Sign in');
 }
 
-describe('the first language', () => {
+async function requestResetCode({ email }) {
+  await pressButton('Sign in');
+  await pressButton('Forgot your password?');
+  await typeText('Email', email);
+  await pressButton('Send code');
+}
+
+describe('the default language', () => {
   it('is Spanish on a Spanish phone', async () => {
     await renderSignedOut('es');
 
     expect(screen.getByRole('button', { name: 'Crear cuenta' })).toBeVisible();
   });
 
-  it('is English on a phone in a third language', async () => {
+  it('is English on a phone in an unsupported language', async () => {
     await renderSignedOut('fr');
 
     expect(
@@ -111,19 +118,31 @@ describe('signing in', () => {
   });
 });
 
-it('signs in after a password reset', async () => {
-  const { server } = await renderSignedOut();
-  const user = server.addUser();
-  await pressButton('Sign in');
-  await pressButton('Forgot your password?');
-  await typeText('Email', user.email);
-  await pressButton('Send code');
+describe('resetting the password', () => {
+  it('signs in with the emailed code', async () => {
+    const { server } = await renderSignedOut();
+    const user = server.addUser();
+    await requestResetCode(user);
 
-  await typeText('Code', user.resetCode);
-  await typeText('New password', 'a new password');
-  await pressButton('Save password');
+    await typeText('Code', user.resetCode);
+    await typeText('New password', 'a new password');
+    await pressButton('Save password');
 
-  expect(screen.getByText('No pieces yet')).toBeOnTheScreen();
+    expect(screen.getByText('No pieces yet')).toBeOnTheScreen();
+  });
+
+  it('requests one new code when the button is pressed twice', async () => {
+    const { server, phone } = await renderSignedOut();
+    await requestResetCode(server.addUser());
+    const request = phone.holdRequests('POST /auth/reset');
+
+    await pressButton('Send a new code');
+    await pressButton('Send a new code');
+    await advanceFrames(request.release);
+
+    // The first request is that of requestResetCode.
+    expect(server.listRequests('POST /auth/reset')).toHaveLength(2);
+  });
 });
 
 it('explains a forced sign-out', async () => {

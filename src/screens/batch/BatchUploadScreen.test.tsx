@@ -23,11 +23,16 @@ async function openReview(pieces) {
   return scenario;
 }
 
-it('makes a piece to be read of each chosen photo', async () => {
-  const { phone, listServerPieces } = await renderApp();
-  phone.imagePicker.pickPhotos.mockResolvedValue(phone.createPickResult(3));
+async function openBatchUpload() {
+  const scenario = await renderApp();
   await openTab('Settings');
   await pressButton('Add many photos');
+  return scenario;
+}
+
+it('creates a pending piece for each chosen photo', async () => {
+  const { phone, listServerPieces } = await openBatchUpload();
+  phone.imagePicker.pickPhotos.mockResolvedValue(phone.createPickResult(3));
 
   await pressButton('Choose photos');
 
@@ -35,6 +40,15 @@ it('makes a piece to be read of each chosen photo', async () => {
     Array(3).fill({ aiStatus: 'pending', photos: [{}] }),
   );
   expect(screen.getByText('0 of 3 photos processed')).toBeOnTheScreen();
+});
+
+it('is busy until the picker returns the photos', async () => {
+  const { phone } = await openBatchUpload();
+  phone.imagePicker.pickPhotos.mockReturnValue(new Promise(() => {}));
+
+  await pressButton('Choose photos');
+
+  expect(screen.getByRole('button', { name: 'Choose photos' })).toBeBusy();
 });
 
 it('accepts a suggestion for the empty fields only', async () => {

@@ -38,12 +38,13 @@ export function BatchUploadScreen({
     piece => getReviewStatus(piece) === 'suggested',
   );
 
-  async function addPhotos() {
-    const photos = await pickPhotos('gallery', MAX_BATCH_SIZE);
-    await dispatch(addPiecesFromPhotos(photos, user.defaultCurrency)).catch(
-      showError,
-    );
-  }
+  const addition = useMutation({
+    mutationFn: async () => {
+      const photos = await pickPhotos('gallery', MAX_BATCH_SIZE);
+      await dispatch(addPiecesFromPhotos(photos, user.defaultCurrency));
+    },
+    onError: showError,
+  });
 
   const acceptance = useMutation({
     mutationFn: () => dispatch(acceptSuggestions(suggestedPieces)),
@@ -57,7 +58,8 @@ export function BatchUploadScreen({
         label={t('batch.addMore')}
         variant="secondary"
         flexGrow={1}
-        onPress={addPhotos}
+        isLoading={addition.isPending}
+        onPress={addition.mutate}
       />
       <Button
         label={t('batch.acceptAll')}
@@ -84,7 +86,11 @@ export function BatchUploadScreen({
             icon={Images}
             title={t('batch.emptyTitle')}
             message={t('batch.emptyMessage', { limit: MAX_BATCH_SIZE })}>
-            <Button label={t('batch.choosePhotos')} onPress={addPhotos} />
+            <Button
+              label={t('batch.choosePhotos')}
+              isLoading={addition.isPending}
+              onPress={addition.mutate}
+            />
           </EmptyState>
         }
       />

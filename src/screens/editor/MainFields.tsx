@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Controller, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CountryField } from '../../components/CountryField/CountryField';
@@ -20,13 +21,21 @@ interface Props {
 
 export function MainFields({ form, pieceId, suggestedValues }: Props) {
   const { t } = useTranslation();
-  const { control } = form;
-  const [denomination, year] = useWatch({
+  const { control, getFieldState, trigger } = form;
+  const [denomination, year, title, photos] = useWatch({
     control,
-    name: ['denomination', 'year'],
+    name: ['denomination', 'year', 'title', 'photos'],
   });
   const { field: country } = useController({ control, name: 'country' });
   const { field: currency } = useController({ control, name: 'currency' });
+
+  // A title or a photo also resolves the error of an empty denomination.
+  useEffect(() => {
+    if (getFieldState('denomination').invalid) {
+      trigger('denomination');
+    }
+  }, [getFieldState, trigger, title, photos.length]);
+
   const getSuggestionLabel = (isSuggested: boolean) =>
     isSuggested ? t('editor.suggested') : undefined;
   const priceProps = {

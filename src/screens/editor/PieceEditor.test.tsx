@@ -48,6 +48,15 @@ describe('saving', () => {
     expect(listServerPieces()).toEqual([]);
   });
 
+  it('clears the error of an empty denomination when a photo is added', async () => {
+    await openEditor({ suggestion: null });
+    await pressButton('Save');
+
+    await pressButton('Camera');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   it('stores a year BC as negative', async () => {
     const { listServerPieces } = await openEditor();
     await pressButton('Era');
@@ -79,7 +88,7 @@ describe('saving', () => {
     ]);
   });
 
-  it('keeps the input and says so when the phone is full', async () => {
+  it('keeps the input and reports the error when storage is full', async () => {
     const { phone } = await openEditor();
     await typeText('Denomination', '5 pesetas');
     phone.storage.isFull = true;
@@ -126,6 +135,16 @@ describe('photos', () => {
     expect(screen.queryByRole('button', { name: /Gallery|Camera/ })).toBeNull();
   });
 
+  it('opens one picker when the button is pressed twice', async () => {
+    const { phone } = await openEditor();
+    phone.imagePicker.pickPhotos.mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Gallery');
+    await pressButton('Gallery');
+
+    expect(phone.imagePicker.pickPhotos).toHaveBeenCalledTimes(1);
+  });
+
   it('removes a photo', async () => {
     const { phone } = await openEditor();
     phone.imagePicker.pickPhotos.mockResolvedValue(phone.createPickResult(2));
@@ -166,7 +185,7 @@ describe('the draft', () => {
     ]);
   });
 
-  it('is not left without a question', async () => {
+  it('is kept when the discard confirmation is declined', async () => {
     await openEditor();
     await typeText('Denomination', '8 reales');
 
@@ -176,7 +195,7 @@ describe('the draft', () => {
     expect(getField('Denomination')).toHaveDisplayValue('8 reales');
   });
 
-  it('does not return after it was discarded', async () => {
+  it('is not restored after it was discarded', async () => {
     const { phone } = await openEditor();
     await typeText('Denomination', '8 reales');
     await pressButton('Cancel');
@@ -188,7 +207,7 @@ describe('the draft', () => {
   });
 });
 
-it('notes that the collection already has the piece', async () => {
+it('shows a notice for a duplicate piece', async () => {
   await openEditor({
     pieces: [
       {

@@ -92,7 +92,6 @@ export function PieceEditor({ draft, isRestored, onAddAnother }: Props) {
             original={original}
             hasPhotos={photosField.value.length > 0}
             onRead={() => analysis.readPhotos(2)}
-
             onBatchUpload={() => navigation.replace('BatchUpload')}
             onDeleted={() => setOutcome('deleted')}
           />

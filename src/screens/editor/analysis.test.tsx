@@ -32,7 +32,7 @@ it('keeps a typed year when the analysis returns', async () => {
   expect(getField('Year')).toHaveDisplayValue('1970');
 });
 
-it('does not read a second photo by itself', async () => {
+it('does not read a second photo automatically', async () => {
   const { server } = await openEditor();
   await pressButton('Camera');
 
@@ -85,7 +85,27 @@ it('saves an unreadable photo as failed', async () => {
   expect(listServerPieces()).toMatchObject([{ aiStatus: 'failed' }]);
 });
 
-it('resumes by itself when the network returns', async () => {
+it('saves the piece as failed after a server error', async () => {
+  const { phone, listServerPieces } = await openEditor();
+  phone.failRequests(ANALYSIS_ROUTE);
+  await pressButton('Camera');
+
+  await pressButton('Save');
+
+  expect(listServerPieces()).toMatchObject([{ aiStatus: 'failed' }]);
+});
+
+it('reports the failure and the coming retry while offline', async () => {
+  const { phone } = await openEditor();
+  await advanceFrames(() => phone.setOnline(false));
+
+  await pressButton('Camera');
+
+  expect(screen.getByText(/Couldn't read the image/)).toBeOnTheScreen();
+  expect(screen.getByText(/We'll try again/)).toBeOnTheScreen();
+});
+
+it('retries when the network returns', async () => {
   const { phone } = await openEditor();
   await advanceFrames(() => phone.setOnline(false));
   await pressButton('Camera');

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useShowToast } from '../../components/Toast/ToastProvider';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePhotoAnalysis } from '../../hooks/usePhotoAnalysis';
-import { isRejection } from '../../services/api/errors';
+import { ConnectionError } from '../../services/api/errors';
 import type { Suggestion } from '../../types/api';
 import type { PieceFormValues } from '../../types/draft';
 import type { LocalPiece } from '../../types/piece';
@@ -11,8 +11,8 @@ import { getSuggestedValues } from '../../utils/suggestions';
 import type { PieceForm } from './types';
 
 /**
- * Reads the form's photos into its empty fields. The form's `aiStatus` is
- * `pending` until there is a verdict, so the server reads a piece saved sooner.
+ * Reads the form's photos into its empty fields. `aiStatus` stays `pending`
+ * until the server responds, so the server reads a piece that is saved sooner.
  */
 export function usePieceAnalysis(form: PieceForm, original: LocalPiece | null) {
   const { t } = useTranslation();
@@ -30,7 +30,11 @@ export function usePieceAnalysis(form: PieceForm, original: LocalPiece | null) {
     return Object.keys(values).length;
   }
 
-  function readPhotos(photoCount: number, isRetry = false) {
+  function hasPhoto(photoId: string | undefined) {
+    return form.getValues('photos').some(({ id }) => id === photoId);
+  }
+
+  function readPhotos(photoCount: number, { isRetry = false } = {}) {
     const photos = form.getValues('photos').slice(0, photoCount);
     if (photos.length === 0) {
       return;
@@ -38,16 +42,18 @@ export function usePieceAnalysis(form: PieceForm, original: LocalPiece | null) {
     form.setValue('aiStatus', 'pending');
     request.mutate(photos, {
       onSuccess: suggestion => {
-        const isPhotoKept = form
-          .getValues('photos')
-          .some(({ id }) => id === photos[0]?.id);
-        form.setValue('aiStatus', isPhotoKept ? 'done' : 'none');
-        if (isPhotoKept && applySuggestion(suggestion) === 0) {
+        if (!hasPhoto(photos[0]?.id)) {
+          form.setValue('aiStatus', 'none');
+          return;
+        }
+        form.setValue('aiStatus', 'done');
+        const filledFieldCount = applySuggestion(suggestion);
+        if (filledFieldCount === 0) {
           showToast(t('editor.nothingNew'));
         }
       },
       onError: error => {
-        if (isRejection(error)) {
+        if (!(error instanceof ConnectionError)) {
           form.setValue('aiStatus', 'failed');
         }
         if (!isRetry) {
@@ -57,11 +63,11 @@ export function usePieceAnalysis(form: PieceForm, original: LocalPiece | null) {
     });
   }
 
-  const applyStoredSuggestion = useEffectEvent(
-    () =>
-      original?.analysisSuggestion &&
-      applySuggestion(original.analysisSuggestion),
-  );
+  const applyStoredSuggestion = useEffectEvent(() => {
+    if (original?.analysisSuggestion) {
+      applySuggestion(original.analysisSuggestion);
+    }
+  });
   useEffect(() => {
     applyStoredSuggestion();
   }, []);
@@ -73,7 +79,7 @@ export function usePieceAnalysis(form: PieceForm, original: LocalPiece | null) {
       !request.isPending &&
       !isReadByServer
     ) {
-      readPhotos(request.variables?.length ?? 1, true);
+      readPhotos(request.variables?.length ?? 1, { isRetry: true });
     }
   });
   useEffect(() => {

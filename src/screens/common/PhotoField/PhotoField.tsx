@@ -1,17 +1,20 @@
+import { useMutation } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ActivityIndicator, ScrollView } from 'react-native';
 import { Icon } from '../../../components/Icon/Icon';
 import { Text } from '../../../components/Text/Text';
 import { Touchable } from '../../../components/Touchable/Touchable';
+import { useShowError } from '../../../hooks/useErrorMessage';
 import {
   type PhotoSource,
   usePhotoPicker,
 } from '../../../hooks/usePhotoPicker';
+import { useTheme } from '../../../styles';
 import {
   type DisplayPhoto,
   MAX_PHOTO_COUNT,
@@ -25,14 +28,31 @@ import { useStyles } from './styles';
 interface AddTileProps {
   icon: LucideIcon;
   label: string;
+  isLoading: boolean;
+  isDisabled: boolean;
   onPress: () => void;
 }
 
-function AddTile({ icon, label, onPress }: AddTileProps) {
+function AddTile({
+  icon,
+  label,
+  isLoading,
+  isDisabled,
+  onPress,
+}: AddTileProps) {
   const styles = useStyles();
+  const { colors } = useTheme();
   return (
-    <Touchable onPress={onPress} style={[styles.tile, styles.addTile]}>
-      <Icon icon={icon} size={22} color="textSecondary" />
+    <Touchable
+      aria-busy={isLoading}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.tile, styles.addTile]}>
+      {isLoading ? (
+        <ActivityIndicator color={colors.text} />
+      ) : (
+        <Icon icon={icon} size={22} color="textSecondary" />
+      )}
       <Text variant="caption" color="textSecondary" align="center">
         {label}
       </Text>
@@ -50,6 +70,7 @@ interface Props {
 export function PhotoField({ photos, scope, onChange }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const showError = useShowError();
   const { pickPhotos, deniedSource, dismissDenial } = usePhotoPicker();
   const [menuIndex, setMenuIndex] = useState<number | null>(null);
   const freeSlotCount = MAX_PHOTO_COUNT - photos.length;
@@ -60,6 +81,10 @@ export function PhotoField({ photos, scope, onChange }: Props) {
       onChange([...photos, ...pickedPhotos]);
     }
   }
+
+  // The tiles are disabled meanwhile, or addPhotos would undo their change.
+  const addition = useMutation({ mutationFn: addPhotos, onError: showError });
+  const loadingSource = addition.isPending ? addition.variables : null;
 
   return (
     <>
@@ -76,6 +101,7 @@ export function PhotoField({ photos, scope, onChange }: Props) {
               position: index + 1,
               total: photos.length,
             })}
+            disabled={addition.isPending}
             onPress={() => setMenuIndex(index)}
             style={[styles.tile, styles.photoTile]}>
             <CachedPhoto
@@ -92,12 +118,16 @@ export function PhotoField({ photos, scope, onChange }: Props) {
               label={t(
                 photos.length === 1 ? 'photos.otherSide' : 'photos.camera',
               )}
-              onPress={() => addPhotos('camera')}
+              isLoading={loadingSource === 'camera'}
+              isDisabled={addition.isPending}
+              onPress={() => addition.mutate('camera')}
             />
             <AddTile
               icon={ImageIcon}
               label={t('photos.gallery')}
-              onPress={() => addPhotos('gallery')}
+              isLoading={loadingSource === 'gallery'}
+              isDisabled={addition.isPending}
+              onPress={() => addition.mutate('gallery')}
             />
           </>
         )}

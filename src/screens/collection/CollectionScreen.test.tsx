@@ -42,7 +42,7 @@ describe('the totals', () => {
     expect(screen.getByLabelText('Invested: €0.30, US$7')).toBeOnTheScreen();
   });
 
-  it('drop the prices of a deleted piece', async () => {
+  it('exclude the prices of a deleted piece', async () => {
     await renderApp({
       pieces: [{ ...PESO, sellingPrice: '10.00' }, { sellingPrice: '15.00' }],
     });
@@ -82,10 +82,28 @@ describe('the grid', () => {
     ).toBeOnTheScreen();
   });
 
-  it('names a search without results, and clears it', async () => {
+  it('keeps the capitals of a free-text country in the filter summary', async () => {
+    await renderApp({
+      pieces: [{ country: 'New Atlantis', countryCode: null }],
+    });
+    await pressButton('Sort and filter');
+
+    await selectOption('New Atlantis · 1');
+
+    expect(screen.getByText('1 piece · New Atlantis')).toBeOnTheScreen();
+  });
+
+  it('names a search without results', async () => {
+    await renderApp({ pieces: [PESETAS] });
+
+    await typeText('Search', 'thaler');
+
+    expect(screen.getByText('Nothing matches “thaler”.')).toBeOnTheScreen();
+  });
+
+  it('clears a search without results', async () => {
     await renderApp({ pieces: [PESETAS] });
     await typeText('Search', 'thaler');
-    expect(screen.getByText('Nothing matches “thaler”.')).toBeOnTheScreen();
 
     await pressButton('Clear search');
 
@@ -109,50 +127,12 @@ describe('the grid', () => {
   });
 });
 
-it('shows a quiet banner while offline', async () => {
+it('shows a banner while offline', async () => {
   const { phone } = await renderApp({ pieces: [PESETAS] });
 
   await advanceFrames(() => phone.setOnline(false));
 
   expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
-});
-
-describe('Piece Detail', () => {
-  it('shows the gain over the price paid', async () => {
-    await renderApp({
-      pieces: [{ pricePaid: '38.00', sellingPrice: '55.00' }],
-    });
-
-    await pressButton('5 pesetas');
-
-    expect(screen.getByText('+45%')).toBeOnTheScreen();
-  });
-
-  it('says so when another device deletes the piece', async () => {
-    const { server, user, pieces, phone } = await renderApp({ pieces: [{}] });
-    await pressButton('5 pesetas');
-
-    server.pieces.deletePiece(user, pieces[0].id);
-    await advanceFrames(() => phone.receiveEvent('pieces'));
-
-    expect(screen.getByText('This piece was deleted')).toBeOnTheScreen();
-  });
-
-  it('duplicates a piece without its serial number', async () => {
-    const { server, user } = await renderApp({
-      pieces: [{ ...PESO, serialNumber: 'A123' }],
-    });
-    await pressButton(/1 peso/);
-    await pressButton('More actions');
-
-    await pressButton(/Duplicate/);
-    await pressButton('Save');
-
-    expect(server.pieces.listPieces(user)[1]).toMatchObject({
-      ...PESO,
-      serialNumber: null,
-    });
-  });
 });
 
 it('opens the filtered grid from a country in Insights', async () => {

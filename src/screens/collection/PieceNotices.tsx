@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner/Banner';
@@ -7,14 +8,25 @@ import { ReviewCard } from '../batch/ReviewCard';
 
 export function PieceNotices({ piece }: { piece: LocalPiece }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const reviewStatus = getReviewStatus(piece);
   return (
     <>
-      {piece.syncState && (
+      {piece.syncState === 'pending' && (
         <Banner
           icon={CloudUpload}
-          tone={piece.syncState === 'pending' ? 'pending' : 'danger'}
-          message={t(`piece.syncStates.${piece.syncState}`)}
+          tone="pending"
+          message={t('piece.syncStates.pending')}
+        />
+      )}
+      {piece.syncState === 'rejected' && (
+        <Banner
+          tone="danger"
+          message={t('piece.syncStates.rejected')}
+          action={{
+            label: t('common.review'),
+            onPress: () => navigation.navigate('Sync'),
+          }}
         />
       )}
       {reviewStatus === 'reading' && (

@@ -5,12 +5,14 @@ import { Text } from '../../../components/Text/Text';
 import { Touchable } from '../../../components/Touchable/Touchable';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { zPieceType } from '../../../types/api';
-import { findIssuer } from '../../../utils/issuers';
+import type { DisplayPiece } from '../../../types/piece';
+import { getCountryKey, getCountryName } from '../../../utils/pieceLabels';
 import type { PieceQuery } from '../../../utils/pieceQuery';
 import { joinParts } from '../../../utils/text';
 import { useStyles } from './styles';
 
 interface Props {
+  pieces: DisplayPiece[];
   query: PieceQuery;
   matchCount: number;
   onQueryChange: (query: PieceQuery) => void;
@@ -19,6 +21,7 @@ interface Props {
 
 /** The type chips and, during a search, the count of matches. */
 export function FilterSummary({
+  pieces,
   query,
   matchCount,
   onQueryChange,
@@ -29,6 +32,8 @@ export function FilterSummary({
   const styles = useStyles();
   const { searchText, type, countryKey, condition } = query;
   const isFiltered = Boolean(searchText || type || countryKey || condition);
+  const countryPiece =
+    countryKey && pieces.find(piece => getCountryKey(piece) === countryKey);
   return (
     <>
       <ChipGroup
@@ -54,7 +59,7 @@ export function FilterSummary({
             style={styles.summaryText}>
             {joinParts([
               t('common.pieceCount', { count: matchCount }),
-              findIssuer(countryKey)?.name[language] ?? countryKey,
+              countryPiece && getCountryName(countryPiece, language),
               condition && t(`piece.grades.${condition}`),
             ])}
           </Text>

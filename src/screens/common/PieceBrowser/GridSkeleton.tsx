@@ -8,15 +8,14 @@ const ROW_COUNT = 3;
 export function GridSkeleton({ columnCount }: { columnCount: number }) {
   const styles = useStyles();
   return (
-    <Skeleton style={styles.skeleton}>
-      {Array.from({ length: ROW_COUNT * columnCount }, (_, index) => (
-        <View
-          key={index}
-          style={[
-            styles.cell,
-            { width: `${Math.floor(10_000 / columnCount) / 100}%` },
-          ]}>
-          <SkeletonBlock aspectRatio={0.74} borderRadius={radius.card} />
+    <Skeleton>
+      {Array.from({ length: ROW_COUNT }, (_row, rowIndex) => (
+        <View key={rowIndex} style={styles.skeletonRow}>
+          {Array.from({ length: columnCount }, (_cell, columnIndex) => (
+            <View key={columnIndex} style={[styles.cell, styles.skeletonCell]}>
+              <SkeletonBlock aspectRatio={0.74} borderRadius={radius.card} />
+            </View>
+          ))}
         </View>
       ))}
     </Skeleton>

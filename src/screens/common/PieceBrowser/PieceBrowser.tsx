@@ -1,10 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
   type ReactElement,
   type ReactNode,
   useCallback,
   useDeferredValue,
+  useEffect,
+  useEffectEvent,
   useMemo,
+  useRef,
   useState,
 } from 'react';
 import { View } from 'react-native';
@@ -31,7 +35,7 @@ import { usePinnedBar } from './usePinnedBar';
 const AnimatedGrid = Animated.createAnimatedComponent(FlashList<DisplayPiece>);
 
 /** A new piece appears at the top, instead of above the visible rows. */
-const FREE_CONTENT_POSITION = { disabled: true };
+const MAINTAIN_POSITION_DISABLED = { disabled: true };
 
 const getPieceId = (piece: DisplayPiece) => piece.id;
 
@@ -40,7 +44,7 @@ interface Props {
   pieces: DisplayPiece[];
   scope: PhotoScope;
   query: PieceQuery;
-  /** More pieces are on their way, so finding none is not yet a result. */
+  /** More pieces may load, so no match shows the skeleton. */
   isLoading: boolean;
   /** Scrolls away; the search bar under it stays. */
   header?: ReactNode;
@@ -75,6 +79,8 @@ export function PieceBrowser({
   const { columnCount, imageSize } = useGridLayout();
   const pinnedBar = usePinnedBar(topInset);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const gridRef = useRef<FlashListRef<DisplayPiece>>(null);
+  useScrollToTop(gridRef);
 
   const deferredQuery = useDeferredValue(query);
   const { sortOrder } = deferredQuery;
@@ -87,6 +93,14 @@ export function PieceBrowser({
     [sortedPieces, deferredQuery],
   );
   const isEmpty = pieces.length === 0 && !isLoading;
+
+  const scrollToFirstMatch = useEffectEvent(() => {
+    const { scrollOffset, pinOffset } = pinnedBar;
+    if (scrollOffset.get() > pinOffset) {
+      gridRef.current?.scrollToOffset({ offset: pinOffset, animated: false });
+    }
+  });
+  useEffect(() => scrollToFirstMatch(), [deferredQuery]);
 
   const renderTile = useCallback(
     ({ item }: { item: DisplayPiece }) => (
@@ -127,6 +141,7 @@ export function PieceBrowser({
   return (
     <View style={styles.browser}>
       <AnimatedGrid
+        ref={gridRef}
         data={matches}
         renderItem={renderTile}
         keyExtractor={getPieceId}
@@ -134,7 +149,7 @@ export function PieceBrowser({
         contentContainerStyle={styles.grid}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={FREE_CONTENT_POSITION}
+        maintainVisibleContentPosition={MAINTAIN_POSITION_DISABLED}
         progressViewOffset={topInset}
         refreshing={isRefreshing}
         onRefresh={handleRefresh}
@@ -146,6 +161,7 @@ export function PieceBrowser({
             {!isEmpty && (
               <View style={{ paddingTop: pinnedBar.barHeight }}>
                 <FilterSummary
+                  pieces={pieces}
                   query={query}
                   matchCount={matches.length}
                   onQueryChange={onQueryChange}

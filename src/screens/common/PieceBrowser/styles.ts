@@ -8,7 +8,8 @@ export const useStyles = createStyles(colors => ({
   grid: { paddingBottom: spacing.md, paddingHorizontal: GRID_MARGIN },
   listHeader: { marginHorizontal: -GRID_MARGIN },
   cell: { padding: CELL_PADDING },
-  skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
+  skeletonRow: { flexDirection: 'row' },
+  skeletonCell: { flex: 1 },
   emptyGrid: { paddingTop: '8%' },
   pinnedBar: {
     alignItems: 'center',

@@ -14,6 +14,8 @@ export function usePinnedBar(topInset: number) {
   return {
     barHeight,
     scrollOffset,
+    /** The scroll offset at which the bar reaches `topInset`. */
+    pinOffset: Math.max(0, (headerHeight ?? 0) - topInset),
     barStyle: useAnimatedStyle(() => ({
       opacity: headerHeight === null ? 0 : 1,
       transform: [

@@ -13,10 +13,15 @@ test('empty collection', async ({ page, account, t, captureScreen }) => {
   const signedIn = signIn(page, account);
   await page.getByRole('tablist').waitFor();
   await captureScreen('collection-loading');
+  await pressButton(page, t('insights.title'));
+  await captureScreen('insights-loading');
   await failRequests(page, /\/pieces\?/);
   await page.reload();
   await getText(page, t('collection.unavailable')).waitFor();
   await captureScreen('collection-error');
+  await pressButton(page, t('insights.title'));
+  await captureScreen('insights-error');
+  await pressButton(page, t('common.back'));
   releasePull();
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await signedIn;
@@ -36,10 +41,10 @@ test('demo collection', async ({ page, account, t, captureScreen }) => {
   await captureScreen('collection');
   await scrollBy(page, 420);
   await captureScreen('collection-scrolled');
-  await scrollBy(page, -420);
   await pressButton(page, t('collection.sortAndFilter'));
   await captureScreen('collection-filters');
   await pressButton(page, t('common.close'));
+  await scrollBy(page, 600);
   await page.getByRole('searchbox').fill('espana');
   await captureScreen('collection-search');
   await page.getByRole('searchbox').fill('tetradrachm');

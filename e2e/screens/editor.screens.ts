@@ -82,4 +82,11 @@ test('batch upload', async ({ page, account, t, captureScreen }) => {
   releaseUploads();
   await getText(page, t('batch.reviewHint')).waitFor();
   await captureScreen('batch-review');
+  await pressButton(page, t('common.back'));
+  await openTab(page, t('common.tabs.Collection'));
+  await captureScreen('collection-suggestions');
+  await page.getByTestId('piece-tile').first().click();
+  await captureScreen('detail-suggestion');
+  await pressButton(page, t('common.edit'));
+  await captureScreen('editor-edit');
 });

@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card/Card';
-import { ProgressBar } from '../../components/ProgressBar/ProgressBar';
 import { Text } from '../../components/Text/Text';
 import { Touchable } from '../../components/Touchable/Touchable';
+import { type Bar, BarRow } from './BarRow';
 import { styles } from './styles';
 
 interface Props {
   title: string;
   color: string;
-  bars: { label: string; count: number; onPress?: () => void }[];
+  bars: Bar[];
   collapsedBarCount?: number;
 }
 
@@ -46,31 +46,9 @@ export function BarCard({
           </Touchable>
         )}
       </View>
-      {visibleBars.map(({ label, count, onPress }, index) => {
-        const Row = onPress ? Touchable : View;
-        return (
-          <Row
-            key={index}
-            accessible
-            aria-label={`${label}, ${t('common.pieceCount', { count })}`}
-            style={[styles.bar, styles.touchTarget]}
-            {...(onPress && { onPress })}>
-            <View style={styles.spacedRow}>
-              <Text variant="label" style={styles.barLabel}>
-                {label}
-              </Text>
-              <Text variant="label" weight="bold">
-                {t('common.number', { value: count })}
-              </Text>
-            </View>
-            <ProgressBar
-              label={label}
-              fraction={count / maxCount}
-              fillColor={color}
-            />
-          </Row>
-        );
-      })}
+      {visibleBars.map((bar, index) => (
+        <BarRow key={index} bar={bar} maxCount={maxCount} color={color} />
+      ))}
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button/Button';
 import { ChipGroup } from '../../components/ChipGroup/ChipGroup';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { ErrorState } from '../../components/EmptyState/ErrorState';
 import { Screen } from '../../components/Screen/Screen';
 import { ScrollContent } from '../../components/ScrollContent/ScrollContent';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton/Skeleton';
@@ -20,7 +21,7 @@ import { TypeCard } from './TypeCard';
 
 export function InsightsScreen({ navigation }: StackScreenProps<'Insights'>) {
   const { t } = useTranslation();
-  const { user } = useSession();
+  const { user, syncNow } = useSession();
   const pieces = useCollection().newestFirst;
   const status = useCollectionStatus();
   const currencies = listPricedCurrencies(pieces, user.defaultCurrency);
@@ -31,10 +32,15 @@ export function InsightsScreen({ navigation }: StackScreenProps<'Insights'>) {
   function renderContent() {
     if (status === 'loading') {
       return (
-        <Skeleton style={styles.card}>
+        <Skeleton style={styles.cardList}>
           <SkeletonBlock height={220} />
           <SkeletonBlock height={140} />
         </Skeleton>
+      );
+    }
+    if (status === 'unavailable') {
+      return (
+        <ErrorState message={t('collection.unavailable')} onRetry={syncNow} />
       );
     }
     if (pieces.length === 0) {
@@ -82,7 +88,7 @@ export function InsightsScreen({ navigation }: StackScreenProps<'Insights'>) {
 
   return (
     <Screen title={t('insights.title')} onBack={navigation.goBack}>
-      <ScrollContent contentContainerStyle={styles.card}>
+      <ScrollContent contentContainerStyle={styles.cardList}>
         {renderContent()}
       </ScrollContent>
     </Screen>

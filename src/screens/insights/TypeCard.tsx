@@ -49,7 +49,7 @@ export function TypeCard({ pieces }: { pieces: LocalPiece[] }) {
         {slices.map(({ label, count, color }) => (
           <View key={label} accessible style={styles.spacedRow}>
             <View style={[styles.legendDot, { backgroundColor: color }]} />
-            <Text variant="label" style={styles.rowLabel}>
+            <Text variant="label" style={styles.legendLabel}>
               {label}
             </Text>
             <Text variant="label" weight="bold">

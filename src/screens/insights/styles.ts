@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { radius, size, spacing } from '../../styles';
 
 export const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  cardList: { gap: spacing.sm },
   spacedRow: {
     alignContent: 'center',
     alignItems: 'center',
@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
   touchTarget: { minHeight: size.touchTarget },
   legend: { flexGrow: 1, gap: spacing.xs },
   legendDot: { borderRadius: radius.full, height: 10, width: 10 },
-  rowLabel: { flexGrow: 1 },
+  legendLabel: { flexGrow: 1 },
   barCard: { paddingBottom: spacing.sm, paddingTop: spacing.xxs },
   bar: { gap: spacing.xxs, justifyContent: 'center' },
   barLabel: { flex: 1 },

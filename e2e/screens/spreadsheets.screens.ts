@@ -1,6 +1,7 @@
 import { PHOTOS } from '../support/Account';
 import {
   failRequests,
+  getField,
   getText,
   holdRequests,
   openTab,
@@ -16,6 +17,7 @@ import {
 import { test } from './fixtures';
 
 const IMPORT_BUTTON = /^Import(ar)? \d/;
+const IMPORT_URL = /\/imports\/[\da-f-]+$/;
 const AMBIGUOUS_FILE = buildCsvFile(
   'Monedas y billetes del abuelo (2025).csv',
   [
@@ -74,6 +76,10 @@ test('import', async ({ page, account, t, captureScreen }) => {
 
   await pressButton(page, t('spreadsheets.undo.action'));
   await captureScreen('import-undo');
+  await failRequests(page, IMPORT_URL);
+  await pressButton(page, t('spreadsheets.undo.confirm', { count: 16 }));
+  await page.getByRole('alert').waitFor();
+  await captureScreen('import-undo-failed');
 });
 
 test('repeated import', async ({ page, account, t, captureScreen }) => {
@@ -119,8 +125,8 @@ test('import problems', async ({
     t('spreadsheets.start.chooseFile'),
     PHOTOS.banknote,
   );
-  await getText(page, t('spreadsheets.refusedTitle')).waitFor();
-  await captureScreen('import-refused');
+  await getText(page, t('spreadsheets.rejectedTitle')).waitFor();
+  await captureScreen('import-rejected');
 
   await pressButton(page, t('common.back'));
   await context.setOffline(true);
@@ -164,9 +170,7 @@ test('export with unsent edits', async ({
   await openTab(page, t('common.tabs.Settings'));
   await pressButton(page, t('settings.export'));
   await pressButton(page, t('spreadsheets.export.addPiece'));
-  await page
-    .getByRole('textbox', { name: t('piece.fields.denomination') })
-    .fill('1 sol');
+  await getField(page, t('piece.fields.denomination')).fill('1 sol');
   await pressButton(page, t('common.save'));
 
   await pressButton(page, t('spreadsheets.export.submit'));

@@ -8,6 +8,7 @@ import {
   listColumnsWithCurrency,
   type MappedColumn,
 } from '../../utils/columnMapping';
+import { joinParts } from '../../utils/text';
 import { ColumnRow } from './ColumnRow';
 import type { ColumnEdit } from './ColumnSheet';
 import { FIELD_LABEL_KEYS, getColumnName } from './labels';
@@ -35,7 +36,7 @@ export function ColumnSections({ columns, onEdit }: Props) {
       <ColumnRow
         key={column.columnIndex}
         label={t(`spreadsheets.ambiguity.${ambiguity.option}.label`)}
-        description={`${getColumnName(column, t)} · ${ambiguity.text}`}
+        description={joinParts([getColumnName(column, t), ambiguity.text])}
         value={
           format ? t(`spreadsheets.formats.${format}`) : t('common.choose')
         }
@@ -67,7 +68,7 @@ export function ColumnSections({ columns, onEdit }: Props) {
           <ColumnRow
             key={column.columnIndex}
             label={getColumnName(column, t)}
-            description={column.sampleValues.join(' · ')}
+            description={joinParts(column.sampleValues)}
             value={t(FIELD_LABEL_KEYS[column.field])}
             tone={FIELD_TONES[column.field] ?? 'positive'}
             onPress={() => onEdit({ column, setting: 'field' })}

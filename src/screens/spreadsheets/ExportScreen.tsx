@@ -1,11 +1,11 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { FooterRow } from '../../components/FooterRow/FooterRow';
 import { Screen } from '../../components/Screen/Screen';
 import { ScrollContent } from '../../components/ScrollContent/ScrollContent';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -16,11 +16,9 @@ import type { ExportFormat } from '../../services/api/spreadsheets';
 import type { StackScreenProps } from '../../types/navigation';
 import { RequestErrorState } from '../common/RequestErrorState';
 import { ExportOptions } from './ExportOptions';
-import { useStyles } from './styles';
 
 export function ExportScreen({ navigation }: StackScreenProps<'Export'>) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const pieceCount = useCollection().newestFirst.length;
@@ -66,9 +64,9 @@ export function ExportScreen({ navigation }: StackScreenProps<'Export'>) {
         !isEmpty && (
           <>
             {error && !hasUnsentEdits && (
-              <View style={styles.fullWidth}>
+              <FooterRow>
                 <Banner tone="danger" message={getErrorMessage(error)} />
-              </View>
+              </FooterRow>
             )}
             <Button
               label={t(

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { Gradient } from '../../components/Gradient/Gradient';
+import { GradientCard } from '../../components/GradientCard/GradientCard';
 import { Icon } from '../../components/Icon/Icon';
 import { Text } from '../../components/Text/Text';
 import { useStyles } from './styles';
@@ -15,8 +15,7 @@ interface Props {
 export function HeroCard({ icon, title, subtitle, chipLabels }: Props) {
   const styles = useStyles();
   return (
-    <View style={styles.hero}>
-      <Gradient />
+    <GradientCard style={styles.hero}>
       <View style={styles.row}>
         <View style={styles.fill}>
           <Text role="heading" variant="heading" color="ink">
@@ -41,6 +40,6 @@ export function HeroCard({ icon, title, subtitle, chipLabels }: Props) {
           ))}
         </View>
       )}
-    </View>
+    </GradientCard>
   );
 }

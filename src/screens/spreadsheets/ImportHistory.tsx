@@ -2,13 +2,14 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner/Banner';
+import { CardsSkeleton } from '../../components/CardsSkeleton/CardsSkeleton';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { ListSection } from '../../components/ListSection/ListSection';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton/Skeleton';
 import { useLanguage } from '../../i18n/useLanguage';
-import { radius, size } from '../../styles';
+import { size } from '../../styles';
 import type { ImportList } from '../../types/api';
 import { formatDate } from '../../utils/dates';
+import { joinParts } from '../../utils/text';
 
 interface Props {
   query: UseQueryResult<ImportList>;
@@ -20,11 +21,7 @@ export function ImportHistory({ query, onOpen }: Props) {
   const language = useLanguage();
 
   if (query.isPending) {
-    return (
-      <Skeleton>
-        <SkeletonBlock height={size.row} borderRadius={radius.card} />
-      </Skeleton>
-    );
+    return <CardsSkeleton heights={[size.row]} />;
   }
   if (!query.data) {
     return (
@@ -43,7 +40,10 @@ export function ImportHistory({ query, onOpen }: Props) {
           icon={FileCheck}
           iconBackground="accentTint"
           label={fileName}
-          description={`${t('common.pieceCount', { count: importedCount })} · ${formatDate(createdAt, language)}`}
+          description={joinParts([
+            t('common.pieceCount', { count: importedCount }),
+            formatDate(createdAt, language),
+          ])}
           onPress={() => onOpen(id)}
         />
       ))}

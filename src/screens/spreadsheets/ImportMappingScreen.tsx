@@ -43,7 +43,7 @@ export function ImportMappingScreen({
         <EmptyState
           icon={FileX}
           tone="danger"
-          title={t('spreadsheets.refusedTitle')}
+          title={t('spreadsheets.rejectedTitle')}
           message={getErrorMessage(query.error)}>
           <ChooseFileButton
             label={t('spreadsheets.chooseAnotherFile')}

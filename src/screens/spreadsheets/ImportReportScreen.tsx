@@ -1,23 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button/Button';
+import { CardsSkeleton } from '../../components/CardsSkeleton/CardsSkeleton';
 import { Screen } from '../../components/Screen/Screen';
 import { ScrollContent } from '../../components/ScrollContent/ScrollContent';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton/Skeleton';
 import { useImportResult } from '../../hooks/useImports';
-import { radius } from '../../styles';
 import type { StackScreenProps } from '../../types/navigation';
 import { RequestErrorState } from '../common/RequestErrorState';
 import { ReportContent } from './ReportContent';
 import { UndoSheet } from './UndoSheet';
-import { useStyles } from './styles';
 
 export function ImportReportScreen({
   navigation,
   route,
 }: StackScreenProps<'ImportReport'>) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const query = useImportResult(route.params.importId);
   const [isUndoOpen, setIsUndoOpen] = useState(false);
   const result = query.data;
@@ -46,12 +43,7 @@ export function ImportReportScreen({
       }>
       <ScrollContent>
         {result && <ReportContent result={result} />}
-        {query.isPending && (
-          <Skeleton style={styles.skeleton}>
-            <SkeletonBlock aspectRatio={2.6} borderRadius={radius.sheet} />
-            <SkeletonBlock aspectRatio={2} borderRadius={radius.card} />
-          </Skeleton>
-        )}
+        {query.isPending && <CardsSkeleton heights={[128, 176]} />}
         {query.isLoadingError && (
           <RequestErrorState error={query.error} onRetry={query.refetch} />
         )}

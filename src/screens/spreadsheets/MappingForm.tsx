@@ -1,10 +1,10 @@
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet/ConfirmSheet';
+import { FooterRow } from '../../components/FooterRow/FooterRow';
 import { Screen } from '../../components/Screen/Screen';
 import { ScrollContent } from '../../components/ScrollContent/ScrollContent';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -19,12 +19,10 @@ import { type ColumnEdit, ColumnSheet } from './ColumnSheet';
 import { HeroCard } from './HeroCard';
 import { SkippedSheetsBanner } from './SkippedSheetsBanner';
 import { UploadProgress } from './UploadProgress';
-import { useStyles } from './styles';
 import { type MappingFormProps, useMappingForm } from './useMappingForm';
 
 export function MappingForm({ file, preview, navigation }: MappingFormProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const getErrorMessage = useErrorMessage();
   const form = useMappingForm({ file, preview, navigation });
   const [columnEdit, setColumnEdit] = useState<ColumnEdit | null>(null);
@@ -33,7 +31,7 @@ export function MappingForm({ file, preview, navigation }: MappingFormProps) {
   const isDuplicate = hasErrorCode(form.error, 'duplicate_import');
   const hasFailed = form.error !== null && !isDuplicate;
 
-  function askOrSubmit() {
+  function resolveAmbiguityOrSubmit() {
     const column = form.columns.find(hasUnresolvedAmbiguity);
     if (column) {
       setColumnEdit({ column, setting: 'format' });
@@ -66,7 +64,7 @@ export function MappingForm({ file, preview, navigation }: MappingFormProps) {
       footer={
         <>
           {(hasFailed || !isValid) && (
-            <View style={styles.fullWidth}>
+            <FooterRow>
               <Banner
                 tone="danger"
                 message={
@@ -75,7 +73,7 @@ export function MappingForm({ file, preview, navigation }: MappingFormProps) {
                     : t('spreadsheets.mapping.needsDenomination')
                 }
               />
-            </View>
+            </FooterRow>
           )}
           <Button
             label={
@@ -85,7 +83,7 @@ export function MappingForm({ file, preview, navigation }: MappingFormProps) {
             }
             flexGrow={1}
             isDisabled={!isValid}
-            onPress={askOrSubmit}
+            onPress={resolveAmbiguityOrSubmit}
           />
         </>
       }>

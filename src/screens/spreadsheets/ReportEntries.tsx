@@ -5,15 +5,12 @@ import { Badge } from '../../components/Badge/Badge';
 import { Button } from '../../components/Button/Button';
 import { Text } from '../../components/Text/Text';
 import type { ImportWarning, SkippedRow } from '../../types/api';
+import { joinParts } from '../../utils/text';
 import { getColumnName } from './labels';
 import { useStyles } from './styles';
 
 const INITIAL_ROW_NUMBER_COUNT = 12;
 const ROW_NUMBER_PAGE_SIZE = 500;
-
-function addSheetName(text: string, sheetName: string | null) {
-  return sheetName === null ? text : `${sheetName} · ${text}`;
-}
 
 export function SkippedRowEntry({ row }: { row: SkippedRow }) {
   const { t } = useTranslation();
@@ -26,7 +23,7 @@ export function SkippedRowEntry({ row }: { row: SkippedRow }) {
     <View accessible style={styles.reportEntry}>
       <View style={styles.columnHeader}>
         <Text weight="semiBold" style={styles.shrinkingText}>
-          {addSheetName(rowName, row.sheetName)}
+          {joinParts([row.sheetName, rowName])}
         </Text>
         <Badge
           tone="info"
@@ -53,7 +50,7 @@ export function WarningEntry({ warning }: { warning: ImportWarning }) {
     <View style={styles.reportEntry}>
       <View style={styles.columnHeader}>
         <Text weight="semiBold" style={styles.shrinkingText}>
-          {addSheetName(getColumnName(warning, t), sheetName)}
+          {joinParts([sheetName, getColumnName(warning, t)])}
         </Text>
         <Badge
           tone={code === 'notes_truncated' ? 'danger' : 'pending'}

@@ -41,7 +41,7 @@ export function UndoSheet({
   }
 
   /** A request that has been sent cannot be cancelled. */
-  function closeUnlessPending() {
+  function closeSheetUnlessPending() {
     if (!undo.isPending) {
       onClose();
     }
@@ -56,7 +56,7 @@ export function UndoSheet({
       isLoading={undo.isPending}
       errorMessage={undo.error ? getErrorMessage(undo.error) : undefined}
       onConfirm={confirmUndo}
-      onClose={closeUnlessPending}
+      onClose={closeSheetUnlessPending}
     />
   );
 }

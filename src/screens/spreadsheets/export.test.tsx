@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createSpreadsheetRoutes } from '../../../test/fakeServer/spreadsheetRoutes';
 import {
+  advanceFrames,
   launchApp,
   openTab,
   pressButton,
   selectOption,
-  advanceFrames,
   typeText,
 } from '../../../test/renderApp';
 import { createScenario } from '../../../test/scenario';
@@ -71,15 +71,25 @@ it('sends unsent edits before exporting', async () => {
   expect(sharedFiles[0].content).toBe('collection.xlsx with 3 pieces');
 });
 
-it('leaves out edits that cannot be sent only after a confirmation', async () => {
+it('asks before omitting edits that cannot be sent', async () => {
   const { phone, sharedFiles } = await launchWithPieces();
   await addUnsentPiece(phone);
   await openExport();
 
   await pressButton('Export collection');
+
+  expect(screen.getByText("Some changes haven't synced")).toBeOnTheScreen();
   expect(sharedFiles).toEqual([]);
+});
+
+it('omits the unsent edits after the confirmation', async () => {
+  const { phone, sharedFiles } = await launchWithPieces();
+  await addUnsentPiece(phone);
+  await openExport();
+  await pressButton('Export collection');
 
   await pressButton('Export anyway');
+
   expect(sharedFiles[0].content).toBe('collection.xlsx with 2 pieces');
 });
 

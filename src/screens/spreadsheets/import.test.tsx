@@ -4,10 +4,10 @@ import {
   createSpreadsheetRoutes,
 } from '../../../test/fakeServer/spreadsheetRoutes';
 import {
+  advanceFrames,
   launchApp,
   pressButton,
   selectOption,
-  advanceFrames,
 } from '../../../test/renderApp';
 import { createScenario } from '../../../test/scenario';
 
@@ -44,6 +44,14 @@ async function openReport(report) {
   return scenario;
 }
 
+async function repeatImport() {
+  const scenario = await openReport();
+  await pressButton('Back');
+  await chooseFile(scenario.phone, buildSpreadsheet());
+  await pressButton(IMPORT_BUTTON);
+  return scenario;
+}
+
 function getSentMapping(server) {
   return JSON.parse(
     server.listRequests('POST /imports').at(-1).body.columnMapping,
@@ -73,7 +81,7 @@ describe('choosing a file', () => {
     expect(server.listRequests('POST /imports')).toEqual([]);
   });
 
-  it('says why a file is refused', async () => {
+  it('says why a file is rejected', async () => {
     const { phone } = await openImport();
 
     await chooseFile(phone, 'jpeg');
@@ -81,7 +89,7 @@ describe('choosing a file', () => {
     expect(screen.getByText(/is not a CSV or XLSX/)).toBeOnTheScreen();
   });
 
-  it('accepts another file after a refusal', async () => {
+  it('accepts another file after a rejection', async () => {
     const { phone } = await openImport();
     await chooseFile(phone, 'jpeg');
 
@@ -188,7 +196,7 @@ describe('mapping', () => {
 });
 
 describe('importing', () => {
-  it('shows progress until the server answers', async () => {
+  it('shows progress until the server responds', async () => {
     const { phone } = await openMapping();
     phone.holdRequests('POST /imports');
 
@@ -231,15 +239,18 @@ describe('importing', () => {
     expect(screen.getByText(/^Couldn't reach the server/)).toBeOnTheScreen();
   });
 
-  it('imports the same file again only after a confirmation', async () => {
-    const { phone, listServerPieces } = await openReport();
-    await pressButton('Back');
-    await chooseFile(phone, buildSpreadsheet());
+  it('asks before importing the same file again', async () => {
+    const { listServerPieces } = await repeatImport();
 
-    await pressButton(IMPORT_BUTTON);
+    expect(screen.getByText('Import this file again?')).toBeOnTheScreen();
     expect(listServerPieces()).toHaveLength(2);
+  });
+
+  it('imports the same file again after the confirmation', async () => {
+    const { listServerPieces } = await repeatImport();
 
     await pressButton('Import again');
+
     expect(listServerPieces()).toHaveLength(4);
   });
 });

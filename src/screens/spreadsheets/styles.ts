@@ -2,16 +2,9 @@ import { createStyles, radius, size, spacing } from '../../styles';
 
 export const useStyles = createStyles(colors => ({
   fill: { flex: 1 },
-  fullWidth: { width: '100%' },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  skeleton: { gap: spacing.md },
-  hero: {
-    borderRadius: radius.sheet,
-    gap: spacing.sm,
-    overflow: 'hidden',
-    padding: spacing.lg,
-  },
+  hero: { gap: spacing.sm },
   heroTile: {
     backgroundColor: colors.ink,
     borderRadius: radius.card,

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { openCart } from '../../../test/openShop';
 import {
+  advanceFrames,
   openTab,
   pressButton,
   restartApp,
-  advanceFrames,
 } from '../../../test/renderApp';
 
 function changeFirstItem({ items, phone }, fields) {

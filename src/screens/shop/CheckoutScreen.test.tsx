@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { openCart } from '../../../test/openShop';
 import {
+  advanceFrames,
   getField,
   openTab,
   pressButton,
   restartApp,
-  advanceFrames,
   typeText,
 } from '../../../test/renderApp';
 
@@ -41,7 +41,7 @@ describe('the order form', () => {
     ['Email', 'lucia@', /Enter a valid email/],
     ['Phone', 'call me', /Enter a phone number/],
     ['Message', 'x'.repeat(501), /at most 500 characters/],
-  ])('refuses an invalid %s', async (label, text, expected) => {
+  ])('rejects an invalid %s', async (label, text, expected) => {
     const { orders } = await openCheckout();
     await typeText(label, text);
 

@@ -37,9 +37,6 @@ export function OrderContactSection({ order, party }: Props) {
     });
   }
 
-  const createPressHandler = (url: string, address: string) =>
-    isSeller ? () => openUrl(url, address) : undefined;
-
   return (
     <ListSection title={t(`shop.orders.contactTitles.${party}`)}>
       <ListRow
@@ -51,10 +48,11 @@ export function OrderContactSection({ order, party }: Props) {
         iconBackground="violetTint"
         label={t(isSeller ? 'seller.orders.sendEmail' : 'common.email')}
         description={contactEmail}
-        onPress={createPressHandler(
-          buildMailUrl(contactEmail, subject),
-          contactEmail,
-        )}
+        onPress={
+          isSeller
+            ? () => openUrl(buildMailUrl(contactEmail, subject), contactEmail)
+            : undefined
+        }
       />
       {contactPhone !== null && (
         <ListRow
@@ -62,10 +60,11 @@ export function OrderContactSection({ order, party }: Props) {
           iconBackground="accentTint"
           label={t(isSeller ? 'seller.orders.call' : 'shop.checkout.phone')}
           description={contactPhone}
-          onPress={createPressHandler(
-            buildPhoneUrl(contactPhone),
-            contactPhone,
-          )}
+          onPress={
+            isSeller
+              ? () => openUrl(buildPhoneUrl(contactPhone), contactPhone)
+              : undefined
+          }
         />
       )}
       {message !== '' && (

@@ -60,7 +60,10 @@ export function OrderDetail({ order }: { order: Order }) {
   const closeSheet = () => setStatusToConfirm(null);
   const nextStatuses = listNextStatuses(order.status, party);
   const mainStatus = nextStatuses.find(status => status !== 'cancelled');
-  const sellerName = order.sellerName ?? t('shop.orders.deletedSeller');
+  const sellerTitle =
+    order.sellerName === null
+      ? t('shop.orders.deletedSeller')
+      : t('shop.soldByName', { name: order.sellerName });
 
   function setStatus(status: NextOrderStatus) {
     statusChange.mutate(status, { onError: showError, onSettled: closeSheet });
@@ -97,10 +100,7 @@ export function OrderDetail({ order }: { order: Order }) {
           </>
         ) : (
           <>
-            <OrderLines
-              order={order}
-              title={t('shop.soldByName', { name: sellerName })}
-            />
+            <OrderLines order={order} title={sellerTitle} />
             <OrderContactSection order={order} party={party} />
           </>
         )}

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { openShop } from '../../../test/openShop';
 import {
+  advanceFrames,
   openTab,
   pressButton,
   selectOption,
-  advanceFrames,
   typeText,
 } from '../../../test/renderApp';
 

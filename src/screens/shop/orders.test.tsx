@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { openSellerConsole, openShop } from '../../../test/openShop';
 import {
+  advanceFrames,
   openTab,
   pressButton,
   selectOption,
-  advanceFrames,
 } from '../../../test/renderApp';
 import { buildOrder } from '../../../test/shopFactories';
 
@@ -29,11 +29,19 @@ async function openSellerOrder(fields = {}) {
 }
 
 describe('a buyer', () => {
-  it('cancels a submitted order after a confirmation', async () => {
+  it('is asked to confirm a cancellation', async () => {
     const { orders } = await openBuyerOrder();
 
     await pressButton('Cancel order');
+
+    expect(screen.getByText('Cancel order #1001?')).toBeOnTheScreen();
     expect(orders[0].status).toBe('submitted');
+  });
+
+  it('cancels a submitted order', async () => {
+    const { orders } = await openBuyerOrder();
+    await pressButton('Cancel order');
+
     await pressButton('Cancel order');
 
     expect(orders[0].status).toBe('cancelled');
@@ -58,7 +66,7 @@ describe('a buyer', () => {
   it('keeps the order of a deleted seller', async () => {
     await openBuyerOrder({ sellerId: null, sellerName: null });
 
-    expect(screen.getByText('Sold by Former seller')).toBeOnTheScreen();
+    expect(screen.getByText('Former seller')).toBeOnTheScreen();
   });
 });
 

@@ -9,7 +9,7 @@ import { useTheme } from '../../styles';
 import { RequestErrorState } from '../common/RequestErrorState';
 import { useStyles } from './styles';
 
-/** FlashList does not stretch its empty component, so it gets a fixed share. */
+/** FlashList does not stretch its empty component, so it has a minimum height. */
 const STATE_HEIGHT_FRACTION = 0.5;
 
 interface Placeholders {

@@ -11,6 +11,20 @@ import { Text } from '../../components/Text/Text';
 import { type DetailName, hasDetail } from '../../utils/shopItemForm';
 import type { ShopItemForm } from './types';
 
+/** In the order in which the return key moves through them. */
+const TEXT_FIELD_NAMES = [
+  'denomination',
+  'year',
+  'catalogReference',
+  'mintMark',
+  'composition',
+  'mintage',
+  'weightGrams',
+  'diameterMillimeters',
+] as const;
+
+type TextFieldName = (typeof TEXT_FIELD_NAMES)[number];
+
 /** The optional fields that the selected category has. */
 export function CategoryFields({ form }: { form: ShopItemForm }) {
   const { t } = useTranslation();
@@ -19,11 +33,17 @@ export function CategoryFields({ form }: { form: ShopItemForm }) {
   const { field: country } = useController({ control, name: 'country' });
   const { field: condition } = useController({ control, name: 'condition' });
   const isShown = (name: DetailName) => hasDetail(category, name);
-  const renderField = (
-    name: Exclude<DetailName, 'country' | 'condition'>,
-    fieldProps: TextFieldProps,
-  ) =>
-    isShown(name) && <FormTextField form={form} name={name} {...fieldProps} />;
+  const findNextName = (name: TextFieldName) =>
+    TEXT_FIELD_NAMES.slice(TEXT_FIELD_NAMES.indexOf(name) + 1).find(isShown);
+  const renderField = (name: TextFieldName, fieldProps: TextFieldProps) =>
+    isShown(name) && (
+      <FormTextField
+        form={form}
+        name={name}
+        nextName={findNextName(name)}
+        {...fieldProps}
+      />
+    );
 
   return (
     <>
@@ -43,7 +63,12 @@ export function CategoryFields({ form }: { form: ShopItemForm }) {
       {isShown('country') && (
         <FieldRow>
           <CountryField value={country.value} onChange={country.onChange} />
-          <YearField form={form} name="year" label={t('piece.fields.year')} />
+          <YearField
+            form={form}
+            name="year"
+            nextName={findNextName('year')}
+            label={t('piece.fields.year')}
+          />
         </FieldRow>
       )}
       {isShown('condition') && (

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { buildPhoto } from '../../../test/factories';
 import { openSellerConsole } from '../../../test/openShop';
 import {
+  advanceFrames,
   getField,
   pressButton,
   selectOption,
-  advanceFrames,
   typeText,
 } from '../../../test/renderApp';
 
@@ -74,7 +74,7 @@ describe('a new item', () => {
     ['Price', '-3', /Enter 0 or more/],
     ['Stock', '100000', /The maximum is 99,999/],
     ['Weight (g)', 'heavy', /Enter a number above 0/],
-  ])('refuses %s "%s" with the reason', async (label, text, expected) => {
+  ])('rejects %s "%s" with the reason', async (label, text, expected) => {
     const { items } = await fillNewItem();
     await typeText(label, text);
 
@@ -82,6 +82,15 @@ describe('a new item', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(expected);
     expect(items).toEqual([]);
+  });
+
+  it('has a return key that ends at the last field of its category', async () => {
+    await fillNewItem();
+
+    await selectOption('Material');
+
+    expect(getField('Reference')).toHaveProp('returnKeyType', 'next');
+    expect(getField('Composition')).toHaveProp('returnKeyType', 'done');
   });
 
   it('ignores a field that its category does not have', async () => {
@@ -96,7 +105,7 @@ describe('a new item', () => {
     ]);
   });
 
-  it('is not discarded without a question', async () => {
+  it('is not discarded without a confirmation', async () => {
     await fillNewItem();
 
     await pressButton('Cancel');
@@ -155,7 +164,7 @@ describe('an existing item', () => {
     expect(item).toMatchObject({ price: '15.00', description: 'Toned' });
   });
 
-  it('takes an edit that is reverted after a lost response', async () => {
+  it('stores an edit that is reverted after a lost response', async () => {
     const { item, phone } = await openItem({ price: '10.00' });
     const stopDropping = phone.dropResponses('PATCH /shop/items');
     await typeText('Price', '15');
@@ -226,7 +235,7 @@ describe('stock that an order reserves during an edit', () => {
     expect(item.stock).toBe(0);
   });
 
-  it('takes the value that the seller saves after the report', async () => {
+  it('stores the value that the seller saves after the report', async () => {
     const { item } = await openItem({ stock: 1 });
     await typeText('Stock', '2');
     item.stock = 0;

@@ -13,6 +13,7 @@ import {
   holdRequests,
   openTab,
   pressButton,
+  selectOption,
   signIn,
 } from '../support/actions';
 import {
@@ -24,6 +25,9 @@ import {
 import { scrollBy, test } from './fixtures';
 
 const CATALOG_URL = /\/shop\/items\?/;
+const ORDERS_URL = /\/orders$/;
+const ORDER_URL = /\/orders\/[^/]+$/;
+const SELLER_ITEMS_URL = /\/seller\/items\?/;
 const COIN = 'coin-argentina-8-reales-1813';
 const CONTACT = {
   contactEmail: 'andres.molina@example.com',
@@ -203,6 +207,12 @@ test('cart and checkout', async ({
   await captureScreen('checkout-invalid');
 
   await getField(page, t('common.email')).fill(account.email);
+  await failRequests(page, ORDERS_URL, 409, 'open_order_limit_reached');
+  await pressButton(page, t('shop.checkout.send'));
+  await getText(page, t('errors.open_order_limit_reached')).waitFor();
+  await captureScreen('checkout-rejected');
+  await page.unroute(ORDERS_URL);
+
   await context.setOffline(true);
   await pressButton(page, t('shop.checkout.send'));
   await captureScreen('checkout-unconfirmed');
@@ -210,7 +220,10 @@ test('cart and checkout', async ({
   await captureScreen('cart-unconfirmed');
   await context.setOffline(false);
   await pressButton(page, t('shop.cart.submit'));
+  const releaseRequests = await holdRequests(page, ORDERS_URL);
   await pressButton(page, t('shop.checkout.sendAgain'));
+  await captureScreen('checkout-sending');
+  releaseRequests();
   await getButton(page, t('shop.browse')).waitFor();
   await captureScreen('checkout-confirmation');
 });
@@ -218,7 +231,7 @@ test('cart and checkout', async ({
 test('my orders', async ({ page, account, t, captureScreen }) => {
   await signIn(page, account);
   await openTab(page, t('common.tabs.Shop'));
-  const releaseRequests = await holdRequests(page, /\/orders$/);
+  const releaseRequests = await holdRequests(page, ORDERS_URL);
   await pressButton(page, t('shop.orders.title'));
   await captureScreen('orders-loading');
   releaseRequests();
@@ -238,6 +251,36 @@ test('my orders', async ({ page, account, t, captureScreen }) => {
     t('shop.orders.statuses.cancelled'),
   ).scrollIntoViewIfNeeded();
   await captureScreen('order-cancelled');
+  await pressButton(page, t('common.back'));
+  await pressText(page, t('shop.orders.statuses.contacted'));
+  await captureScreen('order-contacted');
+});
+
+test('order requests', async ({ page, context, account, t, captureScreen }) => {
+  const item = await addShopItem(await createSeller());
+  const { number } = await submitOrder(account, [item]);
+  const title = t('shop.orders.number', { number });
+  await signIn(page, account);
+  await openTab(page, t('common.tabs.Shop'));
+  await failRequests(page, ORDERS_URL);
+  await pressButton(page, t('shop.orders.title'));
+  await getText(page, t('common.errorTitle')).waitFor();
+  await captureScreen('orders-error');
+  await page.unroute(ORDERS_URL);
+  await pressButton(page, t('common.retry'));
+
+  await holdRequests(page, ORDER_URL);
+  await pressText(page, title);
+  await captureScreen('order-loading');
+  await failRequests(page, ORDER_URL, 404, 'not_found');
+  // The live event of another order refetches the open one.
+  await submitOrder(account, [await addShopItem(await createSeller())]);
+  await getText(page, t('shop.orders.removedTitle')).waitFor();
+  await captureScreen('order-removed');
+
+  await pressButton(page, t('shop.orders.backToList'));
+  await context.setOffline(true);
+  await captureScreen('orders-offline');
 });
 
 test('seller console', async ({ page, locale, account, t, captureScreen }) => {
@@ -272,6 +315,7 @@ test('seller console', async ({ page, locale, account, t, captureScreen }) => {
   await pressButton(page, t('common.cancel'));
 
   await pressButton(page, t('seller.editor.newTitle'));
+  await captureScreen('seller-editor-new');
   await pressButton(page, t('seller.editor.publish'));
   await captureScreen('seller-editor-invalid');
   await getField(page, t('piece.fields.title')).fill('5 pesetas, 1975');
@@ -289,4 +333,53 @@ test('seller console', async ({ page, locale, account, t, captureScreen }) => {
   await holdRequests(page, /\/photos$/);
   await pressButton(page, t('seller.editor.publish'));
   await captureScreen('seller-editor-uploading');
+});
+
+test('seller items', async ({ page, locale, t, captureScreen }) => {
+  const seller = await createSeller({ language: locale.slice(0, 2) });
+  const coin = await addDemoItem(seller, COIN);
+  const menuLabel = t('seller.items.menu', { title: coin.title });
+  await signIn(page, seller);
+  await openTab(page, t('common.tabs.Shop'));
+  await captureScreen('shop-as-seller');
+  const releaseRequests = await holdRequests(page, SELLER_ITEMS_URL);
+  await pressButton(page, t('seller.title'));
+  await captureScreen('seller-items-loading');
+  releaseRequests();
+
+  await pressButton(page, menuLabel);
+  await pressButton(page, t('seller.items.view'));
+  await captureScreen('seller-item-listing');
+  await pressButton(page, t('seller.editor.editTitle'));
+  await getField(page, t('seller.fields.stock')).fill('5');
+  await updateShopItem(seller, coin, { stock: 3 });
+  await pressButton(page, t('common.save'));
+  await page.getByRole('alert').waitFor();
+  await captureScreen('seller-editor-stock-conflict');
+  await selectOption(page, t('shop.categories.publication'));
+  await scrollBy(page, 2000);
+  await captureScreen('seller-editor-publication');
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, t('common.discard'));
+  await pressButton(page, t('common.back'));
+
+  await selectOption(page, t('seller.items.filters.archived'));
+  await captureScreen('seller-archive-empty');
+  await updateShopItem(seller, coin, { status: 'archived' });
+  await getButton(page, menuLabel).waitFor();
+  await captureScreen('seller-archive');
+  const searchField = page.getByPlaceholder(
+    t('seller.items.searchPlaceholder'),
+  );
+  await searchField.fill('denario');
+  await getText(page, t('common.noResultsTitle')).waitFor();
+  await captureScreen('seller-items-no-results');
+  await failRequests(page, SELLER_ITEMS_URL);
+  await searchField.fill('duro');
+  await getText(page, t('common.errorTitle')).waitFor();
+  await captureScreen('seller-items-error');
+
+  await openTab(page, t('seller.orders.title'));
+  await selectOption(page, t('seller.orders.filters.cancelled'));
+  await captureScreen('seller-orders-no-results');
 });

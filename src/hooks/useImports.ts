@@ -2,9 +2,9 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import {
   createImport,
-  getImport,
+  fetchImport,
+  fetchImports,
   type ImportSubmission,
-  listImports,
   previewImport,
   undoImport,
 } from '../services/api/spreadsheets';
@@ -21,7 +21,7 @@ export function useImports() {
   useLiveQueryKey(IMPORT_LIST_KEY, 'pieces');
   return useQuery({
     queryKey: IMPORT_LIST_KEY,
-    queryFn: () => listImports(api),
+    queryFn: () => fetchImports(api),
   });
 }
 
@@ -30,7 +30,7 @@ export function useImportResult(importId: string) {
   useLiveQueryKey(IMPORT_RESULT_KEY, 'pieces');
   return useQuery({
     queryKey: [...IMPORT_RESULT_KEY, importId],
-    queryFn: () => getImport(api, importId),
+    queryFn: () => fetchImport(api, importId),
   });
 }
 

@@ -1,6 +1,6 @@
 import { useAppSelector } from '../store/hooks';
 
-/** The one word that sums up the sync, the most urgent first. */
+/** The most urgent of the sync statuses that apply. */
 export function useSyncStatus() {
   return useAppSelector(({ collection, sync }) => {
     if (collection.rejections.length > 0) {

@@ -53,7 +53,7 @@ export function SessionProvider({ user, children }: Props) {
     });
     return () => {
       subscription.remove();
-      sync.stop();
+      sync.stopSync();
     };
   }, [services, store]);
 

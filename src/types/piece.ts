@@ -54,5 +54,5 @@ export type DisplayPiece = Pick<LocalPiece, PublicField> &
 
 export type Rendition = 'thumb' | 'medium' | 'full';
 
-/** Whose photo it is. Each scope has its own cache directory. */
+/** Whose photo it is. The scope is a part of each cached file's name. */
 export type PhotoScope = 'own' | 'shop' | `shared-${string}`;

@@ -3,19 +3,19 @@ import { getPageStep, isDismissSwipe } from './swipeGeometry';
 const PAGE_WIDTH = 400;
 
 describe('getPageStep', () => {
-  it('goes on after a long drag to the left', () => {
+  it('selects the next page after a long drag to the left', () => {
     expect(getPageStep(-200, 0, PAGE_WIDTH)).toBe(1);
   });
 
-  it('goes back after a short fling to the right', () => {
+  it('selects the previous page after a short fling to the right', () => {
     expect(getPageStep(30, 900, PAGE_WIDTH)).toBe(-1);
   });
 
-  it('stays after a short, slow drag', () => {
+  it('keeps the page after a short, slow drag', () => {
     expect(getPageStep(-60, -100, PAGE_WIDTH)).toBe(0);
   });
 
-  it('stays when the finger flings back against the drag', () => {
+  it('keeps the page when the finger flings back against the drag', () => {
     expect(getPageStep(-200, 3000, PAGE_WIDTH)).toBe(0);
   });
 });

@@ -9,9 +9,7 @@ import { PieceTable } from './PieceTable';
 export class FakeServer {
   users = [];
   sessions = [];
-  /** The server's clock, which tests of device clocks leave alone. */
-  getTimeMs = () => new Date().getTime();
-  pieces = new PieceTable(() => this.getTimeMs());
+  pieces = new PieceTable();
   /** What the reader answers; null makes it read nothing. */
   suggestion = null;
   requests = [];

@@ -1,19 +1,20 @@
 import { buildPiece } from '../factories';
 import { HttpError } from './HttpError';
 
+/** Avoids `Date.now`, which tests replace to skew the device's clock. */
+function getServerTimeMs() {
+  return new Date().getTime();
+}
+
 /** The server's sync rules: a revision cursor, tombstones, last write per field. */
 export class PieceTable {
   rows = new Map();
   revision = 0;
   epoch = 1;
 
-  constructor(getTimeMs) {
-    this.getTimeMs = getTimeMs;
-  }
-
   clampTimestamp(timestamp) {
     return new Date(
-      Math.min(Date.parse(timestamp), this.getTimeMs()),
+      Math.min(Date.parse(timestamp), getServerTimeMs()),
     ).toISOString();
   }
 
@@ -105,7 +106,7 @@ export class PieceTable {
       deletedIds: rows.filter(row => !row.piece).map(row => row.id),
       cursor: `${epoch}.${rows.at(-1)?.revision ?? revision}`,
       hasMore: changedRows.length > limit,
-      serverTime: new Date(this.getTimeMs()).toISOString(),
+      serverTime: new Date(getServerTimeMs()).toISOString(),
     };
   }
 

@@ -103,6 +103,18 @@ export class FakePhone {
     });
   }
 
+  /** Lets the server answer `route`, and withholds its responses for now. */
+  holdResponses(route) {
+    let deliverResponses;
+    const delivery = new Promise(resolve => (deliverResponses = resolve));
+    const removeInterceptor = this.intercept(route, async forward => {
+      const response = await forward();
+      await delivery;
+      return response;
+    });
+    return { deliverResponses, removeInterceptor };
+  }
+
   /** Holds requests to `route` until `release`. `arrived` resolves on the first. */
   holdRequests(route) {
     let release;
@@ -135,16 +147,7 @@ export class FakePhone {
 
   /** The services of one launch. */
   createServices() {
-    const {
-      storage,
-      files,
-      imagePicker,
-      documentPicker,
-      permissions,
-      shareSheet,
-      viewCapture,
-      clipboard,
-    } = this;
+    const { files } = this;
     const keychain = {
       readSecret: async () => this.secret,
       writeSecret: async secret => (this.secret = secret),
@@ -159,14 +162,14 @@ export class FakePhone {
       return this.sockets.at(-1);
     };
     return {
-      storage,
+      storage: this.storage,
+      imagePicker: this.imagePicker,
+      documentPicker: this.documentPicker,
+      permissions: this.permissions,
+      shareSheet: this.shareSheet,
+      viewCapture: this.viewCapture,
+      clipboard: this.clipboard,
       files,
-      imagePicker,
-      documentPicker,
-      permissions,
-      shareSheet,
-      viewCapture,
-      clipboard,
       keychain,
       api,
       eventSocket: new EventSocket(api, createWebSocket),

@@ -3,7 +3,7 @@ import { createScenario } from '../../../test/scenario';
 import { ApiClient } from './ApiClient';
 
 /** Starts a request that never ends, and returns its axios configuration. */
-async function captureRequest(send) {
+async function captureRequest(startRequest) {
   const { phone } = await createScenario();
   const adapter = jest.fn(() => new Promise(() => {}));
   const api = new ApiClient(
@@ -12,7 +12,7 @@ async function captureRequest(send) {
     adapter,
   );
   await api.tokens.loadCredentials();
-  send(api);
+  startRequest(api);
   await jest.advanceTimersByTimeAsync(0);
   return adapter.mock.calls[0][0];
 }
@@ -28,7 +28,7 @@ function captureUpload() {
   );
 }
 
-it('gives a call 15 s', async () => {
+it('sets a timeout of 15 s on a request', async () => {
   const request = await captureRequest(api =>
     api.sendRequest({ url: '/account' }),
   );

@@ -3,7 +3,7 @@ import { createSyncedClient } from '../../../test/SyncClient';
 async function connectSocket() {
   const { client, phone, server } = await createSyncedClient();
   const { eventSocket } = client.services;
-  await eventSocket.connect();
+  await eventSocket.openConnection();
   return { eventSocket, sockets: phone.sockets, server };
 }
 
@@ -47,8 +47,8 @@ it('keeps a connection whose heartbeat arrives', async () => {
 it('stays closed after a disconnection during a connection attempt', async () => {
   const { eventSocket, sockets } = await connectSocket();
 
-  eventSocket.connect();
-  eventSocket.disconnect();
+  eventSocket.openConnection();
+  eventSocket.closeConnection();
   await jest.advanceTimersByTimeAsync(120_000);
 
   expect(sockets).toMatchObject([{ isClosed: true }]);

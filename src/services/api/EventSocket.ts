@@ -33,9 +33,9 @@ export class EventSocket {
     return () => this.listeners.delete(listener);
   }
 
-  /** Replaces any current connection, and reconnects until `disconnect`. */
-  async connect() {
-    this.disconnect();
+  /** Replaces any current connection, and reconnects until `closeConnection`. */
+  async openConnection() {
+    this.closeConnection();
     const { generation } = this;
     // Any authorised request refreshes an expired access token.
     const isAuthorized = await fetchAccount(this.api).then(
@@ -52,7 +52,7 @@ export class EventSocket {
     }
   }
 
-  disconnect() {
+  closeConnection() {
     this.generation += 1;
     clearTimeout(this.timer);
     if (this.socket) {
@@ -93,6 +93,6 @@ export class EventSocket {
 
   private scheduleReconnect(delayMs: number) {
     clearTimeout(this.timer);
-    this.timer = setTimeout(() => this.connect(), delayMs);
+    this.timer = setTimeout(() => this.openConnection(), delayMs);
   }
 }

@@ -61,11 +61,11 @@ export function createImport(
   });
 }
 
-export function listImports(api: ApiClient) {
+export function fetchImports(api: ApiClient) {
   return api.sendRequest({ url: '/imports', schema: zImportList });
 }
 
-export function getImport(api: ApiClient, importId: string) {
+export function fetchImport(api: ApiClient, importId: string) {
   return api.sendRequest({
     url: `/imports/${importId}`,
     schema: zImportResult,

@@ -47,9 +47,6 @@ async function startDownload() {
   };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 it('stores the body of a 200 response at the requested path', async () => {
   const download = await startDownload();
 

@@ -10,7 +10,7 @@ it('opens every kind of record of format version 1', async () => {
     Object.entries(entries).map(([key, value]) => [key, JSON.stringify(value)]),
   );
 
-  const client = await SyncClient.launch(phone);
+  const client = await SyncClient.launchApp(phone);
 
   expect(client.store.getState()).toMatchObject({
     settings: { appearance: 'dark' },

@@ -30,8 +30,8 @@ describe('two devices', () => {
     await first.editPiece(pieceId, { year: 1957 });
     await second.editPiece(pieceId, { notes: 'Rim nick' });
 
-    await first.sync();
-    await second.sync();
+    await first.runSync();
+    await second.runSync();
 
     expect(second.getPiece(pieceId)).toMatchObject({
       year: 1957,
@@ -45,8 +45,8 @@ describe('two devices', () => {
     jest.advanceTimersByTime(MINUTE_MS);
     await second.editPiece(pieceId, { year: 1966 });
 
-    await second.sync();
-    await first.sync();
+    await second.runSync();
+    await first.runSync();
 
     expect(first.getPiece(pieceId).year).toBe(1966);
   });
@@ -54,14 +54,14 @@ describe('two devices', () => {
   it('do not let a clock a year ahead beat a later edit', async () => {
     const { first, second, pieceId } = await createTwoDevices();
     await runWithClockSkew(YEAR_MS, async () => {
-      await first.sync();
+      await first.runSync();
       await first.editPiece(pieceId, { year: 1957 });
     });
     jest.advanceTimersByTime(MINUTE_MS);
     await second.editPiece(pieceId, { year: 1966 });
 
-    await second.sync();
-    await first.sync();
+    await second.runSync();
+    await first.runSync();
 
     expect(first.getPiece(pieceId).year).toBe(1966);
   });
@@ -69,26 +69,26 @@ describe('two devices', () => {
   it('keep an edit made after the clock fell a year behind', async () => {
     const { first, second, pieceId } = await createTwoDevices();
     await second.editPiece(pieceId, { year: 1966 });
-    await second.sync();
-    await first.sync();
+    await second.runSync();
+    await first.runSync();
 
     await runWithClockSkew(-YEAR_MS, () =>
       first.editPiece(pieceId, { year: 1957 }),
     );
-    await first.sync();
+    await first.runSync();
 
     expect(first.getPiece(pieceId)).toMatchObject({ year: 1957 });
-    expect(first.state.queue).toEqual([]);
+    expect(first.collection.queue).toEqual([]);
   });
 
   it('do not overwrite an unsent field with a pulled one', async () => {
     const { first, second, pieceId } = await createTwoDevices();
     await second.editPiece(pieceId, { year: 1966, notes: 'Rim nick' });
-    await second.sync();
+    await second.runSync();
     await first.editPiece(pieceId, { year: 1957 });
     first.phone.failRequests('PATCH /pieces');
 
-    await first.sync();
+    await first.runSync();
 
     expect(first.getPiece(pieceId)).toMatchObject({
       year: 1957,
@@ -98,24 +98,38 @@ describe('two devices', () => {
 });
 
 describe('an edit against a deletion', () => {
-  it('leaves the piece deleted and keeps the edit and its photo', async () => {
-    const { first, second, pieceId, listServerPieces } =
-      await createTwoDevices();
+  async function editDeletedPiece() {
+    const scenario = await createTwoDevices();
+    const { first, second, pieceId } = scenario;
     const photo = await first.takePhoto();
     await first.editPiece(pieceId, { year: 1957, photos: [photo] });
     await second.removePiece(pieceId);
-    await second.sync();
+    await second.runSync();
+    await first.runSync();
+    await first.restartApp();
+    return { ...scenario, photo };
+  }
 
-    await first.sync();
-    await first.restart();
+  it('leaves the piece deleted', async () => {
+    const { listServerPieces } = await editDeletedPiece();
 
     expect(listServerPieces()).toEqual([]);
-    expect(first.state.rejections).toMatchObject([
+  });
+
+  it('is kept as a rejection', async () => {
+    const { first } = await editDeletedPiece();
+
+    expect(first.collection.rejections).toMatchObject([
       {
         reason: 'piece_deleted',
         piece: { denomination: '5 pesetas', year: 1957 },
       },
     ]);
+  });
+
+  it('keeps its unsent photo', async () => {
+    const { first, photo } = await editDeletedPiece();
+
     expect(first.phone.files.listPaths(photo.id)).toHaveLength(1);
   });
 
@@ -124,13 +138,13 @@ describe('an edit against a deletion', () => {
       await createTwoDevices();
     const original = first.getPiece(pieceId);
     await second.removePiece(pieceId);
-    await second.sync();
-    await first.sync();
+    await second.runSync();
+    await first.runSync();
 
     await first.store.dispatch(
       editPiece(original, { ...original, year: 1957 }, []),
     );
-    await first.sync();
+    await first.runSync();
 
     expect(listServerPieces()).toMatchObject([
       { denomination: '5 pesetas', year: 1957 },
@@ -142,10 +156,10 @@ describe('an edit against a deletion', () => {
     await first.removePiece(pieceId);
     await second.removePiece(pieceId);
 
-    await second.sync();
-    await first.sync();
+    await second.runSync();
+    await first.runSync();
 
-    expect(first.state).toMatchObject({ queue: [], rejections: [] });
+    expect(first.collection).toMatchObject({ queue: [], rejections: [] });
   });
 });
 
@@ -154,7 +168,7 @@ describe('one device', () => {
     const { first, pieceId, listServerPieces } = await createTwoDevices();
     await first.editPiece(pieceId, { year: 1957 });
     const request = first.phone.holdRequests('PATCH /pieces');
-    const run = first.sync();
+    const run = first.runSync();
     await request.arrived;
 
     await first.editPiece(pieceId, { year: 1966 });
@@ -172,7 +186,7 @@ describe('one device', () => {
     const newPhoto = await first.takePhoto();
 
     await first.editPiece(pieceId, { photos: [newPhoto, photos[1]] });
-    await first.sync();
+    await first.runSync();
 
     expect(listServerPieces()[0].photos).toMatchObject([
       { id: newPhoto.id },
@@ -187,10 +201,10 @@ describe('one device', () => {
     await first.editPiece(pieceId, { year: 1957 });
     first.phone.failRequests('POST /photos', 415, 'unsupported_image');
 
-    await first.sync();
+    await first.runSync();
 
     expect(listServerPieces()).toMatchObject([{ year: 1957 }]);
-    expect(first.state.rejections).toMatchObject([
+    expect(first.collection.rejections).toMatchObject([
       { reason: 'unsupported_image', unsentPhotos: [photo] },
     ]);
   });
@@ -201,9 +215,9 @@ describe('one device', () => {
     await first.editPiece(pieceId, { photos: [photo] });
     await first.photoStore.removeUnsentPhoto(photo.id);
 
-    await first.sync();
+    await first.runSync();
 
-    expect(first.state).toMatchObject({
+    expect(first.collection).toMatchObject({
       queue: [],
       rejections: [{ reason: 'photo_file_missing' }],
     });

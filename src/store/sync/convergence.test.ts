@@ -12,7 +12,7 @@ function setNetwork({ phone }, mode) {
 }
 
 const ACTIONS = {
-  add: (client, _, value) => client.addPiece({ year: value }),
+  addPiece: (client, _, value) => client.addPiece({ year: value }),
   editYear: (client, piece, value) =>
     piece && client.editPiece(piece.id, { year: value }),
   editNotes: (client, piece, value) =>
@@ -24,11 +24,11 @@ const ACTIONS = {
     }),
   removePhoto: (client, piece) =>
     piece && client.editPiece(piece.id, { photos: piece.photos.slice(1) }),
-  remove: (client, piece) => piece && client.removePiece(piece.id),
-  restart: client => client.restart(),
-  disconnect: client => setNetwork(client, 'offline'),
+  removePiece: (client, piece) => piece && client.removePiece(piece.id),
+  restartApp: client => client.restartApp(),
+  disableNetwork: client => setNetwork(client, 'offline'),
   dropResponses: client => setNetwork(client, 'lossy'),
-  reconnect: client => setNetwork(client, 'online'),
+  restoreNetwork: client => setNetwork(client, 'online'),
 };
 
 const stepArbitrary = fc.record({
@@ -48,18 +48,18 @@ async function runSteps(clients, steps) {
       value,
     );
     if (shouldSync) {
-      await client.sync();
+      await client.runSync();
     }
   }
 }
 
 async function finishSync(client) {
   setNetwork(client, 'online');
-  await client.sync();
-  for (const { id } of client.state.rejections) {
+  await client.runSync();
+  for (const { id } of client.collection.rejections) {
     await client.store.dispatch(discardRejection(id));
   }
-  await client.restart();
+  await client.restartApp();
 }
 
 function indexById(pieces) {

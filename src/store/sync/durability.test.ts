@@ -11,8 +11,8 @@ describe('after a restart', () => {
     await client.editPiece(pieces[0].id, { year: 1957 });
     await client.removePiece(pieces[1].id);
 
-    await client.restart();
-    await client.sync();
+    await client.restartApp();
+    await client.runSync();
 
     expect(listServerPieces()).toMatchObject([
       { year: 1957 },
@@ -26,7 +26,7 @@ describe('after a restart', () => {
     });
     phone.setOnline(false);
 
-    await client.restart();
+    await client.restartApp();
 
     expect(client.pieces).toHaveLength(600);
   });
@@ -36,8 +36,8 @@ describe('after a restart', () => {
     await client.addPiece({}, [await client.takePhoto()]);
 
     phone.files.moveContainer();
-    await client.restart();
-    await client.sync();
+    await client.restartApp();
+    await client.runSync();
 
     expect(listServerPieces()[0].photos).toHaveLength(1);
   });
@@ -46,7 +46,7 @@ describe('after a restart', () => {
     const { client, phone } = await createSyncedClient();
     await client.takePhoto();
 
-    await client.restart();
+    await client.restartApp();
 
     expect(phone.files.listPaths('/unsent/')).toEqual([]);
   });
@@ -57,33 +57,31 @@ describe('a response lost after the server committed', () => {
     const { client, phone, listServerPieces } = await createSyncedClient();
     await client.addPiece();
     const restoreResponses = phone.dropResponses('POST /pieces');
-    await client.sync();
+    await client.runSync();
 
     restoreResponses();
-    await client.sync();
+    await client.runSync();
 
-    expect([
-      listServerPieces().length,
-      client.pieces.length,
-      client.state.queue.length,
-    ]).toEqual([1, 1, 0]);
+    expect(listServerPieces()).toHaveLength(1);
+    expect(client.pieces).toHaveLength(1);
+    expect(client.collection.queue).toEqual([]);
   });
 
   it('does not duplicate the photo', async () => {
     const { client, phone, listServerPieces } = await createSyncedClient();
     await client.addPiece({}, [await client.takePhoto()]);
     const restoreResponses = phone.dropResponses('POST /photos');
-    await client.sync();
+    await client.runSync();
 
     restoreResponses();
-    await client.sync();
+    await client.runSync();
 
     expect(listServerPieces()[0].photos).toHaveLength(1);
     expect(client.pieces[0].photos).toHaveLength(1);
   });
 });
 
-describe('a failure that may pass', () => {
+describe('a transient failure', () => {
   it.each([
     ["a proxy's HTML 404", 404, '<html>Not Found</html>'],
     ["a proxy's HTML 502", 502, '<html>Bad Gateway</html>'],
@@ -97,7 +95,7 @@ describe('a failure that may pass', () => {
     await client.editPiece(pieces[0].id, { year: 1957 });
     phone.intercept('PATCH /pieces', () => ({ status, data }));
 
-    await client.sync();
+    await client.runSync();
 
     expect(client.getPiece(pieces[0].id)).toMatchObject({
       year: 1957,
@@ -115,9 +113,9 @@ describe('a failure that may pass', () => {
       data: '<html></html>',
     }));
 
-    await client.sync();
+    await client.runSync();
 
-    expect(client.state.queue).toHaveLength(1);
+    expect(client.collection.queue).toHaveLength(1);
   });
 
   it('does not block other pieces', async () => {
@@ -127,7 +125,7 @@ describe('a failure that may pass', () => {
     await client.editPiece(pieces[1].id, { year: 1966 });
     phone.failRequests(`PATCH /pieces/${pieces[0].id}`);
 
-    await client.sync();
+    await client.runSync();
 
     expect(listServerPieces()).toMatchObject([{ year: null }, { year: 1966 }]);
   });
@@ -143,8 +141,8 @@ describe('a corrupt stored record', () => {
       '{"version":1,"val',
     );
 
-    await client.restart();
-    await client.sync();
+    await client.restartApp();
+    await client.runSync();
 
     expect(client.pieces).toHaveLength(2);
   });
@@ -155,11 +153,11 @@ describe('a corrupt stored record', () => {
     await client.addPiece({ denomination: 'intact' });
     phone.storage.entries.set(phone.storage.listKeys('/queue/')[0], '{}');
 
-    await client.restart();
-    await client.sync();
+    await client.restartApp();
+    await client.runSync();
 
     expect(listServerPieces()).toMatchObject([{ denomination: 'intact' }]);
-    expect(client.state.unreadableEditCount).toBe(1);
+    expect(client.collection.unreadableEditCount).toBe(1);
   });
 
   it('keeps the photo of a piece whose creation is unreadable', async () => {
@@ -168,10 +166,12 @@ describe('a corrupt stored record', () => {
     await client.addPiece({}, [photo]);
     phone.storage.entries.set(phone.storage.listKeys('/queue/')[0], '{}');
 
-    await client.restart();
-    await client.sync();
+    await client.restartApp();
+    await client.runSync();
 
-    expect(client.state.rejections).toMatchObject([{ unsentPhotos: [photo] }]);
+    expect(client.collection.rejections).toMatchObject([
+      { unsentPhotos: [photo] },
+    ]);
   });
 });
 

@@ -6,10 +6,10 @@ describe('a device that is ahead of a restored server', () => {
     const restoreBackup = server.pieces.createBackup();
     const photo = await client.takePhoto();
     const id = await client.addPiece({ year: 1957 }, [photo]);
-    await client.sync();
+    await client.runSync();
 
     restoreBackup();
-    await client.sync();
+    await client.runSync();
 
     expect(listServerPieces()).toMatchObject([
       { id, year: 1957, photos: [{ id: photo.id }] },
@@ -21,10 +21,10 @@ describe('a device that is ahead of a restored server', () => {
       await createSyncedClient({ pieces: [{}] });
     const restoreBackup = server.pieces.createBackup();
     await client.editPiece(pieces[0].id, { year: 1957 });
-    await client.sync();
+    await client.runSync();
 
     restoreBackup();
-    await client.sync();
+    await client.runSync();
 
     expect(listServerPieces()).toMatchObject([{ year: 1957 }]);
   });
@@ -33,11 +33,11 @@ describe('a device that is ahead of a restored server', () => {
     const { client, server, listServerPieces } = await createSyncedClient();
     const restoreBackup = server.pieces.createBackup();
     const pieceId = await client.addPiece({ year: 1957 });
-    await client.sync();
+    await client.runSync();
     await client.editPiece(pieceId, { year: 1966 });
 
     restoreBackup();
-    await client.sync();
+    await client.runSync();
 
     expect(listServerPieces()).toMatchObject([{ year: 1966 }]);
   });

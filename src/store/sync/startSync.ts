@@ -1,31 +1,31 @@
 import type { Services } from '../../services/createServices';
+import { createScheduler } from '../../utils/createScheduler';
 import type { AppStore } from '../createStore';
 import { requireUserId } from '../slices/sessionSlice';
 import { connectivityChanged } from '../slices/syncSlice';
 import { expireSession } from '../thunks/session';
 import type { RootState } from '../types';
-import { createScheduler } from './createScheduler';
 import { createSessionDispatch } from './createSessionDispatch';
 import { syncOnce } from './syncOnce';
 import { syncPhotoFiles } from './syncPhotoFiles';
 
-/** Calls `listener` when the result of `select` changes to a defined value. */
+/** Calls `listener` when the result of `selectValue` changes to a defined value. */
 function watchState(
   store: AppStore,
-  select: (state: RootState) => unknown,
+  selectValue: (state: RootState) => unknown,
   listener: () => void,
 ) {
-  let currentValue = select(store.getState());
+  let currentValue = selectValue(store.getState());
   return store.subscribe(() => {
     const previousValue = currentValue;
-    currentValue = select(store.getState());
+    currentValue = selectValue(store.getState());
     if (currentValue !== previousValue && currentValue !== undefined) {
       listener();
     }
   });
 }
 
-/** Keeps the signed-in user's data in sync until `stop` is called. */
+/** Keeps the signed-in user's data in sync until `stopSync` is called. */
 export function startSync(store: AppStore, services: Services) {
   const { api, eventSocket, network } = services;
   const userId = requireUserId(store.getState());
@@ -42,7 +42,7 @@ export function startSync(store: AppStore, services: Services) {
 
   /** For when the connection may have died unnoticed. */
   function resumeSync() {
-    eventSocket.connect();
+    eventSocket.openConnection();
     scheduler.requestRun();
     photoScheduler.requestRun();
   }
@@ -79,14 +79,14 @@ export function startSync(store: AppStore, services: Services) {
     }),
   ];
 
-  function stop() {
+  function stopSync() {
     isStopped = true;
     unsubscribers.forEach(unsubscribe => unsubscribe());
-    eventSocket.disconnect();
-    scheduler.stop();
-    photoScheduler.stop();
+    eventSocket.closeConnection();
+    scheduler.stopRuns();
+    photoScheduler.stopRuns();
   }
 
   resumeSync();
-  return { syncNow: scheduler.requestRun, resumeSync, stop };
+  return { syncNow: scheduler.requestRun, resumeSync, stopSync };
 }

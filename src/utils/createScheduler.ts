@@ -1,4 +1,4 @@
-import { getBackoffMs } from '../../utils/backoff';
+import { getBackoffMs } from './backoff';
 
 /**
  * Runs `task` on request, never twice at once. Requests during a run cause one
@@ -36,10 +36,10 @@ export function createScheduler(task: () => Promise<void>) {
     }
   }
 
-  function stop() {
+  function stopRuns() {
     isStopped = true;
     clearTimeout(retryTimer);
   }
 
-  return { requestRun, stop };
+  return { requestRun, stopRuns };
 }

@@ -3,7 +3,7 @@ import type { FileSystem } from '../types';
 /** Android's image picker leaves a copy of each gallery original in the cache. */
 const IMAGE_PICKER_PREFIX = 'rn_image_picker_lib_temp_';
 
-/** Holds the copies that are exchanged with other apps, until the next launch. */
+/** Holds the copies exchanged with other apps, until a launch or a sign-out. */
 export function getExchangeDirectory(files: FileSystem): string {
   return `${files.cacheDirectory}/exchange`;
 }

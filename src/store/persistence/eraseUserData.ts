@@ -1,4 +1,5 @@
 import type { Services } from '../../services/createServices';
+import { removeTemporaryFiles } from '../../services/device/temporaryFiles';
 import { PhotoStore } from '../../services/PhotoStore';
 import { UNSENT_RECORD_TYPES } from './records';
 
@@ -20,6 +21,7 @@ async function removeUserKeys(
 export async function eraseAllUserData(services: Services, userId: string) {
   await removeUserKeys(services, userId, []);
   await new PhotoStore(services, userId).eraseAllPhotos();
+  await removeTemporaryFiles(services.files);
 }
 
 /** Erases everything except the edits and photos that were not sent. */
@@ -30,4 +32,5 @@ export async function eraseSyncedUserData(services: Services, userId: string) {
     UNSENT_RECORD_TYPES.map(type => type.getPrefix(userId)),
   );
   await new PhotoStore(services, userId).eraseDownloadedPhotos();
+  await removeTemporaryFiles(services.files);
 }

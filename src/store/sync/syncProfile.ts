@@ -11,11 +11,11 @@ export function syncProfile(): AppThunk {
     const user = hasChanges
       ? await updateAccount(api, unsentProfile)
       : await fetchAccount(api);
-    // A change that was made during the request stays for the next run.
-    const isAcknowledged =
-      hasChanges && getState().session.unsentProfile === unsentProfile;
+    // Throws when the session has ended, so that nothing is stored after it.
+    const latestProfile = getState().session.unsentProfile;
     dispatch(userReceived(user));
-    if (isAcknowledged) {
+    // A change that was made during the request stays for the next run.
+    if (hasChanges && latestProfile === unsentProfile) {
       dispatch(unsentProfileChanged({}));
       await unsentProfileRecord.writeRecord(storage, user.id, null);
     }

@@ -2,7 +2,7 @@ import {
   type CollectionChange,
   collectionChanged,
 } from '../slices/collectionSlice';
-import { requireUserId } from '../slices/sessionSlice';
+import { requireUserId, selectUserId } from '../slices/sessionSlice';
 import type { AppThunk } from '../types';
 import {
   checkpointRecord,
@@ -42,7 +42,7 @@ export function commitChange(change: CollectionChange): AppThunk {
     if (change.checkpoint !== undefined) {
       await checkpointRecord.writeRecord(storage, userId, change.checkpoint);
     }
-    if (getState().session.serverUser?.id === userId) {
+    if (selectUserId(getState()) === userId) {
       dispatch(collectionChanged(change));
     }
   };

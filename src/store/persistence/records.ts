@@ -1,4 +1,6 @@
+import { z } from 'zod';
 import { zUser } from '../../types/api';
+import { cartSchema } from '../../types/cart';
 import { pieceDraftSchema } from '../../types/draft';
 import { localPieceSchema } from '../../types/piece';
 import {
@@ -8,7 +10,6 @@ import {
 } from '../../types/sync';
 import { profilePatchSchema } from '../slices/sessionSlice';
 import { settingsSchema } from '../slices/settingsSlice';
-import { cartRecord } from './cartRecord';
 import { RecordType } from './RecordType';
 
 /** The namespace of the records that belong to no user. */
@@ -20,6 +21,9 @@ export const unsentProfileRecord = new RecordType(
   'unsent-profile',
   profilePatchSchema,
 );
+/** Present while the account may have been deleted from this device. */
+export const deletionRecord = new RecordType('deletion', z.literal(true));
+export const cartRecord = new RecordType('cart', cartSchema);
 export const checkpointRecord = new RecordType('checkpoint', checkpointSchema);
 export const draftRecord = new RecordType('draft', pieceDraftSchema);
 export const queueEntryRecord = new RecordType(

@@ -21,6 +21,8 @@ interface SessionState {
   /** The account as the server last sent it. */
   serverUser: User | null;
   unsentProfile: ProfilePatch;
+  /** An account deletion that is in flight, or whose request has failed. */
+  deletionStatus: 'sending' | 'unconfirmed' | null;
   /** Why the last session ended, when the user should be told. */
   endReason: 'expired' | 'deleted' | null;
 }
@@ -28,6 +30,7 @@ interface SessionState {
 const initialState: SessionState = {
   serverUser: null,
   unsentProfile: {},
+  deletionStatus: null,
   endReason: null,
 };
 
@@ -41,6 +44,12 @@ export const sessionSlice = createSlice({
     },
     unsentProfileChanged(state, action: PayloadAction<ProfilePatch>) {
       state.unsentProfile = action.payload;
+    },
+    deletionStatusChanged(
+      state,
+      action: PayloadAction<SessionState['deletionStatus']>,
+    ) {
+      state.deletionStatus = action.payload;
     },
     /** Every slice that holds user data resets on this action. */
     sessionEnded(_state, action: PayloadAction<SessionState['endReason']>) {
@@ -56,6 +65,7 @@ export const sessionSlice = createSlice({
       (serverUser, unsentProfile): User | null =>
         serverUser && { ...serverUser, ...unsentProfile },
     ),
+    selectUserId: state => state.serverUser?.id,
     /** For thunks that only run while a user is signed in. */
     requireUserId(state) {
       if (!state.serverUser) {
@@ -66,6 +76,11 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sessionEnded, unsentProfileChanged, userReceived } =
-  sessionSlice.actions;
-export const { requireUserId, selectUser } = sessionSlice.selectors;
+export const {
+  deletionStatusChanged,
+  sessionEnded,
+  unsentProfileChanged,
+  userReceived,
+} = sessionSlice.actions;
+export const { requireUserId, selectUser, selectUserId } =
+  sessionSlice.selectors;

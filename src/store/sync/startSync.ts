@@ -1,7 +1,7 @@
 import type { Services } from '../../services/createServices';
 import { createScheduler } from '../../utils/createScheduler';
 import type { AppStore } from '../createStore';
-import { requireUserId } from '../slices/sessionSlice';
+import { requireUserId, selectUserId } from '../slices/sessionSlice';
 import { connectivityChanged } from '../slices/syncSlice';
 import { expireSession } from '../thunks/session';
 import type { RootState } from '../types';
@@ -33,7 +33,7 @@ export function startSync(store: AppStore, services: Services) {
   const dispatch = createSessionDispatch(
     store,
     services,
-    () => !isStopped && store.getState().session.serverUser?.id === userId,
+    () => !isStopped && selectUserId(store.getState()) === userId,
   );
 
   // Thumbnails have their own scheduler, so that thousands delay no edit.
@@ -56,6 +56,12 @@ export function startSync(store: AppStore, services: Services) {
     watchState(
       store,
       state => state.session.unsentProfile,
+      scheduler.requestRun,
+    ),
+    watchState(
+      store,
+      ({ session }) =>
+        session.deletionStatus === 'unconfirmed' ? true : undefined,
       scheduler.requestRun,
     ),
     watchState(

@@ -8,6 +8,7 @@ import {
 import type { AppThunk } from '../types';
 import { pullChanges } from './pullChanges';
 import { pushQueue } from './pushQueue';
+import { resolveDeletion } from './resolveDeletion';
 import { syncProfile } from './syncProfile';
 
 /**
@@ -19,6 +20,7 @@ export function syncOnce(): AppThunk {
     dispatch(syncStarted());
     try {
       await dispatch(loadRemainingPieces());
+      await dispatch(resolveDeletion());
       await dispatch(pullChanges());
       dispatch(connectivityChanged(true));
       const isQueueSent = await dispatch(pushQueue());

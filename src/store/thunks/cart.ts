@@ -4,7 +4,7 @@ import { ApiError, isRejection } from '../../services/api/errors';
 import { createOrders } from '../../services/api/orders';
 import type { CheckoutLine, Order } from '../../types/api';
 import type { CartLine, OrderContact } from '../../types/cart';
-import { cartRecord } from '../persistence/cartRecord';
+import { cartRecord } from '../persistence/records';
 import { StorageWriteError } from '../persistence/RecordType';
 import {
   cartLoaded,
@@ -12,7 +12,7 @@ import {
   checkoutStarted,
   checkoutSucceeded,
 } from '../slices/cartSlice';
-import { requireUserId } from '../slices/sessionSlice';
+import { requireUserId, selectUserId } from '../slices/sessionSlice';
 import type { AppThunk } from '../types';
 
 export function loadCart(userId: string): AppThunk {
@@ -61,7 +61,7 @@ export function submitCheckout(contact: OrderContact): AppThunk<Order[]> {
     const lines = cart.lines.map(toCheckoutLine);
 
     async function recordOutcome(action: UnknownAction) {
-      if (getState().session.serverUser?.id === userId) {
+      if (selectUserId(getState()) === userId) {
         // After a failed write, the next launch offers an idempotent retry.
         await dispatch(updateCart(action)).catch(() => {});
       }

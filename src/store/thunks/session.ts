@@ -11,13 +11,16 @@ import {
 } from '../persistence/eraseUserData';
 import { loadInitialCollection } from '../persistence/loadCollection';
 import {
+  deletionRecord,
   DEVICE_NAMESPACE,
   settingsRecord,
   unsentProfileRecord,
   userRecord,
 } from '../persistence/records';
 import {
+  deletionStatusChanged,
   requireUserId,
+  selectUserId,
   sessionEnded,
   unsentProfileChanged,
   userReceived,
@@ -32,6 +35,9 @@ function loadUserData(user: User): AppThunk {
       storage,
       user.id,
     );
+    if (await deletionRecord.readRecord(storage, user.id)) {
+      dispatch(deletionStatusChanged('unconfirmed'));
+    }
     await dispatch(loadInitialCollection(user.id));
     await dispatch(loadCart(user.id));
     dispatch(unsentProfileChanged(unsentProfile ?? {}));
@@ -101,9 +107,15 @@ export function signOut(): AppThunk {
   };
 }
 
-/** Signs out after the server refused the refresh token; unsent work stays. */
+/**
+ * Signs out after the server refused the refresh token. Unsent work stays,
+ * unless this device has asked for the account's deletion.
+ */
 export function expireSession(): AppThunk {
   return async (dispatch, getState, services) => {
+    if (getState().session.deletionStatus !== null) {
+      return dispatch(eraseSession('deleted'));
+    }
     const userId = requireUserId(getState());
     dispatch(sessionEnded('expired'));
     await services.api.tokens.clearCredentials();
@@ -111,9 +123,33 @@ export function expireSession(): AppThunk {
   };
 }
 
+/**
+ * The server refuses the tokens of a deleted account as it does revoked ones,
+ * so the attempt is recorded for expireSession in case the response is lost.
+ */
 export function deleteAccount(): AppThunk {
-  return async (dispatch, _getState, { api }) => {
-    await accountApi.deleteAccount(api);
-    await dispatch(eraseSession('deleted'));
+  return async (dispatch, getState, { api, storage }) => {
+    const userId = requireUserId(getState());
+    const isSignedIn = () => selectUserId(getState()) === userId;
+
+    // Throws when offline or already revoked, before anything is recorded.
+    await accountApi.fetchAccount(api);
+    if (!isSignedIn()) {
+      return;
+    }
+    dispatch(deletionStatusChanged('sending'));
+    // Full storage must not prevent a deletion.
+    await deletionRecord.writeRecord(storage, userId, true).catch(() => {});
+    try {
+      await accountApi.deleteAccount(api);
+    } catch (error) {
+      if (isSignedIn()) {
+        dispatch(deletionStatusChanged('unconfirmed'));
+      }
+      throw error;
+    }
+    if (isSignedIn()) {
+      await dispatch(eraseSession('deleted'));
+    }
   };
 }

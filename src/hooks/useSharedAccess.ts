@@ -11,6 +11,9 @@ import {
 } from './useSharedCollections';
 import { SHARED_PIECES_QUERY_KEY } from './useSharedPieces';
 
+/** A refetch reloads every loaded page; further pages load between two. */
+const PIECES_COOLDOWN_MS = 2000;
+
 type StackNavigation = StackScreenProps<'Tabs'>['navigation'];
 
 /** A shared piece and its Photo Viewer are always above their collection. */
@@ -69,7 +72,11 @@ function useCacheErasure(ownerIds: string[] | undefined) {
  */
 export function useSharedAccess(navigation: StackNavigation) {
   useLiveQueryKey(SHARED_COLLECTIONS_QUERY_KEY, 'shared_collections');
-  useLiveQueryKey(SHARED_PIECES_QUERY_KEY, 'shared_collections');
+  useLiveQueryKey(
+    SHARED_PIECES_QUERY_KEY,
+    'shared_collections',
+    PIECES_COOLDOWN_MS,
+  );
   const ownerIds = useSharedOwnerIds();
   useCacheErasure(ownerIds);
 

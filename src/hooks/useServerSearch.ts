@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
+import { MAX_SEARCH_LENGTH } from '../utils/text';
 
 const DEBOUNCE_MS = 300;
-const MAX_SEARCH_LENGTH = 100;
 
 /** A search field's text, and the debounced `search` parameter for the API. */
 export function useServerSearch() {

@@ -8,6 +8,7 @@ export const MAX_CACHE_BYTE_COUNT = 400 * 1024 * 1024;
 
 // iOS takes a local image without an extension for a bundled PNG.
 const EXTENSION = '.jpg';
+const RENDITIONS_BY_SIZE: Rendition[] = ['full', 'medium', 'thumb'];
 
 /**
  * One user's photo files. Unsent photos and the thumbnails of own pieces are
@@ -79,7 +80,7 @@ export class PhotoStore {
    * server no longer has. Resolves with null when there is no copy.
    */
   async recoverPhoto(photo: DisplayPhoto): Promise<DisplayPhoto | null> {
-    for (const rendition of ['full', 'medium', 'thumb'] as const) {
+    for (const rendition of RENDITIONS_BY_SIZE) {
       const path = this.getRenditionPath(photo.id, rendition, 'own');
       if (await this.files.exists(path)) {
         await this.files.copyFile(path, this.getUnsentPath(photo.id));
@@ -103,7 +104,7 @@ export class PhotoStore {
   }
 
   async removeOwnRenditions(photoId: string) {
-    for (const rendition of ['full', 'medium', 'thumb'] as const) {
+    for (const rendition of RENDITIONS_BY_SIZE) {
       await this.files.removePath(
         this.getRenditionPath(photoId, rendition, 'own'),
       );

@@ -2,10 +2,19 @@ import { z } from 'zod';
 import { zAiStatus, zCondition, zPieceType } from './api';
 import { displayPhotoSchema, localPieceSchema } from './piece';
 
+export const countryValueSchema = z.object({
+  name: z.string(),
+  /** The issuer's code; null for free text. */
+  code: z.string().nullable(),
+});
+
+/** The value of a form's country field. */
+export type CountryValue = z.infer<typeof countryValueSchema>;
+
 export const pieceFormValuesSchema = z.object({
   type: zPieceType,
   denomination: z.string(),
-  country: z.object({ name: z.string(), code: z.string().nullable() }),
+  country: countryValueSchema,
   /** Starts with a minus sign for a year before Christ. */
   year: z.string(),
   condition: zCondition.nullable(),

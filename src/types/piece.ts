@@ -21,6 +21,8 @@ export const pieceFieldsSchema = zPiece.omit({
 /** The fields that the app writes. */
 export type PieceFields = z.infer<typeof pieceFieldsSchema>;
 
+export type CountryFields = Pick<PieceFields, 'country' | 'countryCode'>;
+
 export const localPieceSchema = zPiece.extend({
   photos: z.array(displayPhotoSchema),
   syncState: z.enum(['pending', 'rejected']).optional(),

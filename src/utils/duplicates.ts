@@ -1,5 +1,6 @@
 import type { PieceFormValues } from '../types/draft';
 import type { DisplayPiece } from '../types/piece';
+import { toCountryFields } from './countryValue';
 import { getCountryKey } from './pieceLabels';
 import { normalizeText, splitWords } from './text';
 
@@ -22,10 +23,7 @@ export function findDuplicates(
   if (!country.name || !denomination.trim() || !year) {
     return [];
   }
-  const countryKey = getCountryKey({
-    country: country.name,
-    countryCode: country.code,
-  });
+  const countryKey = getCountryKey(toCountryFields(country));
   const normalizedDenomination = normalizeText(denomination);
   return pieces.filter(
     piece =>

@@ -13,10 +13,11 @@ export function getPhotoLayout(
   rendition: Rendition,
   frameAspectRatio: number,
 ) {
-  const crop = photo.crop ?? { x: 0, y: 0, ...photo };
+  const wholePhoto = { x: 0, y: 0, ...photo };
+  const crop = photo.crop ?? wholePhoto;
   const relativeWidth = crop.width / crop.height / frameAspectRatio;
   // The server has already cut the thumbnail to the crop.
-  const source = rendition === 'thumb' ? crop : { x: 0, y: 0, ...photo };
+  const source = rendition === 'thumb' ? crop : wholePhoto;
   return {
     mask: {
       width: toPercent(Math.min(1, relativeWidth)),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { type Language, zCreatePieceRequest } from '../types/api';
 import { type PieceFormValues, pieceFormValuesSchema } from '../types/draft';
 import type { DisplayPhoto, PieceFields } from '../types/piece';
+import { toCountryFields, toCountryValue } from './countryValue';
 import { formatDateInput } from './dates';
 import {
   createOptionalText,
@@ -12,7 +13,6 @@ import {
   yearField,
 } from './formFields';
 import { formatMoneyInput } from './money';
-import { getCountryName } from './pieceLabels';
 
 const rules = zCreatePieceRequest.shape;
 
@@ -45,11 +45,7 @@ export const pieceFormSchema = pieceFormValuesSchema
     { path: ['denomination'], ...describeIssue('pieceIdentity') },
   )
   .transform(({ country, photos, ...values }) => {
-    const fields: PieceFields = {
-      ...values,
-      country: country.name || null,
-      countryCode: country.code,
-    };
+    const fields: PieceFields = { ...values, ...toCountryFields(country) };
     return { fields, photos };
   });
 
@@ -63,10 +59,7 @@ export function toFormValues(
   return {
     type: fields.type,
     denomination: fields.denomination ?? '',
-    country: {
-      name: fields.country ?? getCountryName(fields, language) ?? '',
-      code: fields.countryCode,
-    },
+    country: toCountryValue(fields, language),
     year: String(fields.year ?? ''),
     condition: fields.condition,
     pricePaid: formatMoneyInput(fields.pricePaid, language),

@@ -1,13 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { Condition, Language } from '../types/api';
-import type { DisplayPiece } from '../types/piece';
+import type { CountryFields, DisplayPiece } from '../types/piece';
 import { findIssuer } from './issuers';
 import { joinParts } from './text';
 
-type Country = Pick<DisplayPiece, 'country' | 'countryCode'>;
-
 export function getCountryName(
-  { country, countryCode }: Country,
+  { country, countryCode }: CountryFields,
   language: Language,
 ) {
   return findIssuer(countryCode)?.name[language] ?? country;
@@ -22,7 +20,7 @@ const SHORT_COUNTRY_NAMES: Record<string, Record<Language, string>> = {
 };
 
 /** The country's name for a tile, abbreviated where that is customary. */
-export function getShortCountryName(piece: Country, language: Language) {
+export function getShortCountryName(piece: CountryFields, language: Language) {
   return (
     SHORT_COUNTRY_NAMES[piece.countryCode ?? '']?.[language] ??
     getCountryName(piece, language)
@@ -30,7 +28,7 @@ export function getShortCountryName(piece: Country, language: Language) {
 }
 
 /** Equal for the pieces of one country, be it a known issuer or free text. */
-export function getCountryKey({ country, countryCode }: Country) {
+export function getCountryKey({ country, countryCode }: CountryFields) {
   return countryCode ?? country?.toLowerCase() ?? null;
 }
 
@@ -50,7 +48,7 @@ export function getPieceName(
 
 /** "Spain · 1966". */
 export function formatOrigin(
-  piece: Country & { year: number | null; yearLabel?: string | null },
+  piece: CountryFields & { year: number | null; yearLabel?: string | null },
   language: Language,
   t: TFunction,
 ) {

@@ -7,7 +7,9 @@ import {
   zCreateShopItemRequest,
   zShopCategory,
 } from '../types/api';
+import { countryValueSchema } from '../types/draft';
 import { displayPhotoSchema } from '../types/piece';
+import { toCountryFields, toCountryValue } from './countryValue';
 import {
   createOptionalText,
   createParsedText,
@@ -17,7 +19,6 @@ import {
   yearField,
 } from './formFields';
 import { formatMoneyInput } from './money';
-import { getCountryName } from './pieceLabels';
 import { formatMeasurement } from './shopItemLabels';
 
 const rules = zCreateShopItemRequest.shape;
@@ -85,7 +86,7 @@ const fieldsSchema = z.object({
   currency: rules.currency,
   stock: requireValue(wholeNumberField).pipe(rules.stock),
   denomination: createOptionalText(rules.denomination),
-  country: z.object({ name: z.string(), code: z.string().nullable() }),
+  country: countryValueSchema,
   year: yearField,
   condition: zCondition.nullable(),
   catalogReference: createOptionalText(rules.catalogReference),
@@ -114,8 +115,7 @@ export const shopItemFormSchema = z
   .pipe(fieldsSchema)
   .transform(({ country, ...fields }) => ({
     ...fields,
-    country: country.name || null,
-    countryCode: country.code,
+    ...toCountryFields(country),
   }));
 
 export type ShopItemFormOutput = z.output<typeof shopItemFormSchema>;
@@ -145,10 +145,7 @@ export function toItemFormValues(
     currency: item.currency,
     stock: String(item.stock),
     denomination: item.denomination ?? '',
-    country: {
-      name: item.country ?? getCountryName(item, language) ?? '',
-      code: item.countryCode,
-    },
+    country: toCountryValue(item, language),
     year: String(item.year ?? ''),
     condition: item.condition,
     catalogReference: item.catalogReference ?? '',

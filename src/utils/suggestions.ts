@@ -1,47 +1,57 @@
 import type { Suggestion } from '../types/api';
 import type { PieceFormValues } from '../types/draft';
 import type { LocalPiece, PieceFields } from '../types/piece';
+import { toCountryFields } from './countryValue';
 
-/** The stored suggestion's values for the fields that `piece` leaves empty. */
-export function getSuggestedFields(piece: LocalPiece): Partial<PieceFields> {
-  if (!piece.analysisSuggestion) {
-    return {};
-  }
+/** A piece's fields or a form's, in which an empty field is null or ''. */
+type CurrentFields = Pick<
+  PieceFields,
+  'type' | 'denomination' | 'title' | 'country' | 'condition'
+> & { year: number | string | null };
+
+/** The values of `suggestion` for the fields that `current` leaves empty. */
+function pickForEmptyFields(current: CurrentFields, suggestion: Suggestion) {
   const { type, denomination, country, countryCode, year, condition } =
-    piece.analysisSuggestion;
+    suggestion;
+  // The type is never empty; it counts as unset on a coin without a name.
+  const hasDefaultType =
+    current.type === 'coin' && !current.denomination && !current.title;
+  const hasYear = current.year !== null && current.year !== '';
   return {
-    ...(type && type !== piece.type && hasDefaultType(piece) && { type }),
-    ...(denomination && !piece.denomination && { denomination }),
-    ...(country && !piece.country && { country, countryCode }),
-    ...(year !== null && piece.year === null && { year }),
-    ...(condition && !piece.condition && { condition }),
+    ...(type && type !== current.type && hasDefaultType && { type }),
+    ...(denomination && !current.denomination && { denomination }),
+    ...(country && !current.country && { country, countryCode }),
+    ...(year !== null && !hasYear && { year }),
+    ...(condition && !current.condition && { condition }),
   };
 }
 
-/** The values of `suggestion` for the form fields that are still empty. */
+/** What the stored suggestion of `piece` adds to it. */
+export function getSuggestedFields(piece: LocalPiece): Partial<PieceFields> {
+  return piece.analysisSuggestion
+    ? pickForEmptyFields(piece, piece.analysisSuggestion)
+    : {};
+}
+
+/** What `suggestion` adds to the form `values`. */
 export function getSuggestedValues(
   values: PieceFormValues,
   suggestion: Suggestion,
 ): Partial<PieceFormValues> {
-  const { type, denomination, country, countryCode, year, condition } =
-    suggestion;
+  const {
+    country,
+    countryCode = null,
+    year,
+    ...otherValues
+  } = pickForEmptyFields(
+    { ...values, ...toCountryFields(values.country) },
+    suggestion,
+  );
   return {
-    ...(type && type !== values.type && hasDefaultType(values) && { type }),
-    ...(denomination && !values.denomination && { denomination }),
-    ...(country &&
-      !values.country.name && {
-        country: { name: country, code: countryCode },
-      }),
-    ...(year !== null && !values.year && { year: String(year) }),
-    ...(condition && !values.condition && { condition }),
+    ...otherValues,
+    ...(country && { country: { name: country, code: countryCode } }),
+    ...(year !== undefined && { year: String(year) }),
   };
-}
-
-/** The type is never empty; it counts as unset on a coin without a name. */
-function hasDefaultType(
-  piece: Pick<PieceFields, 'type' | 'denomination' | 'title'>,
-) {
-  return piece.type === 'coin' && !piece.denomination && !piece.title;
 }
 
 export type ReviewStatus = 'uploading' | 'reading' | 'suggested' | 'unread';

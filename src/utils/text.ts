@@ -1,3 +1,6 @@
+/** The API's limit for a `search` parameter. */
+export const MAX_SEARCH_LENGTH = 100;
+
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const THOUSANDS_SEPARATOR = /(\d)[.,](?=\d{3}(?!\d))/g;
 /** A run of digits, or a run of letters in any script. */

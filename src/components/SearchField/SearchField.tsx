@@ -3,11 +3,10 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { MAX_FONT_SCALE, useTheme } from '../../styles';
+import { MAX_SEARCH_LENGTH } from '../../utils/text';
 import { Icon } from '../Icon/Icon';
 import { IconButton } from '../IconButton/IconButton';
 import { useStyles } from './styles';
-
-const MAX_SEARCH_LENGTH = 100;
 
 interface Props {
   value: string;

@@ -10,9 +10,9 @@ import {
 } from '../../../test/renderApp';
 import { createScenario } from '../../../test/scenario';
 
-const TILE = /Spain, 1975/;
-const CARD = /^Share as image/;
-const WATERMARK = /^Send photo with watermark/;
+const TILE_LABEL = /Spain, 1975/;
+const CARD_MENU_ITEM = /^Share as image/;
+const WATERMARK_MENU_ITEM = /^Send photo with watermark/;
 
 function createPieceScenario(fields = {}, watermarkText = 'Coll-X') {
   return createScenario({
@@ -26,7 +26,7 @@ function createPieceScenario(fields = {}, watermarkText = 'Coll-X') {
 async function openPiece(fields, watermarkText) {
   const scenario = await createPieceScenario(fields, watermarkText);
   await launchApp(scenario.phone);
-  await pressButton(TILE);
+  await pressButton(TILE_LABEL);
   return scenario;
 }
 
@@ -35,7 +35,7 @@ async function openPieceOffline() {
   const { phone } = await createPieceScenario();
   await launchApp(phone);
   await advanceFrames(() => phone.setOnline(false));
-  await pressButton(TILE);
+  await pressButton(TILE_LABEL);
 }
 
 async function openPreview(menuItem) {
@@ -56,7 +56,7 @@ describe('Share as image', () => {
       notes: 'In the safe',
     });
 
-    await openPreview(CARD);
+    await openPreview(CARD_MENU_ITEM);
 
     const texts = within(getPreview())
       .getAllByText(/./)
@@ -74,7 +74,7 @@ describe('Share as image', () => {
   it('names a medal by its title', async () => {
     await openPiece({ type: 'medal', denomination: null, title: 'Regata' });
 
-    await openPreview(CARD);
+    await openPreview(CARD_MENU_ITEM);
 
     expect(within(getPreview()).getByText('Regata')).toBeOnTheScreen();
   });
@@ -82,14 +82,14 @@ describe('Share as image', () => {
   it('cannot be shared before the photo is drawn', async () => {
     await openPiece();
 
-    await openPreview(CARD);
+    await openPreview(CARD_MENU_ITEM);
 
     expect(screen.getByRole('button', { name: 'Share image' })).toBeDisabled();
   });
 
   it('shares a JPEG named after the piece', async () => {
     const { phone } = await openPiece();
-    await openPreview(CARD);
+    await openPreview(CARD_MENU_ITEM);
     await loadPhoto();
 
     await pressButton('Share image');
@@ -103,7 +103,7 @@ describe('Share as image', () => {
 
   it('shares a piece without a photo', async () => {
     const { phone } = await openPiece({ photos: [] });
-    await openPreview(CARD);
+    await openPreview(CARD_MENU_ITEM);
 
     await pressButton('Share image');
 
@@ -113,7 +113,7 @@ describe('Share as image', () => {
   it('waits for the photo that the user chooses instead', async () => {
     const photos = [buildPhoto(), buildPhoto()];
     await openPiece({ photos });
-    await openPreview(CARD);
+    await openPreview(CARD_MENU_ITEM);
     await loadPhoto();
 
     await selectOption('Photo 2 of 2');
@@ -122,10 +122,21 @@ describe('Share as image', () => {
     expect(screen.getByRole('button', { name: 'Share image' })).toBeDisabled();
   });
 
+  it('waits again for a photo that the user returns to', async () => {
+    await openPiece({ photos: [buildPhoto(), buildPhoto()] });
+    await openPreview(CARD_MENU_ITEM);
+    await loadPhoto();
+
+    await selectOption('Photo 2 of 2');
+    await selectOption('Photo 1 of 2');
+
+    expect(screen.getByRole('button', { name: 'Share image' })).toBeDisabled();
+  });
+
   it('uses the thumbnail offline, and says so', async () => {
     await openPieceOffline();
 
-    await openPreview(CARD);
+    await openPreview(CARD_MENU_ITEM);
 
     expect(getPhoto().props.source.uri).toContain('/thumbnails/');
     expect(screen.getByText(/uses a smaller copy/)).toBeOnTheScreen();
@@ -135,9 +146,9 @@ describe('Share as image', () => {
     const { phone } = await createPieceScenario();
     phone.failRequests('GET /photos');
     await launchApp(phone);
-    await pressButton(TILE);
+    await pressButton(TILE_LABEL);
 
-    await openPreview(CARD);
+    await openPreview(CARD_MENU_ITEM);
 
     expect(screen.getByText(/share the card without it/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Share image' })).toBeEnabled();
@@ -145,7 +156,7 @@ describe('Share as image', () => {
 
   it('uses the medium copy when the full file cannot be decoded', async () => {
     await openPiece();
-    await openPreview(CARD);
+    await openPreview(CARD_MENU_ITEM);
 
     await advanceFrames(() => fireEvent(getPhoto(), 'error'));
 
@@ -154,7 +165,7 @@ describe('Share as image', () => {
 
   it('removes the capture after sharing', async () => {
     const { phone } = await openPiece({ photos: [] });
-    await openPreview(CARD);
+    await openPreview(CARD_MENU_ITEM);
 
     await pressButton('Share image');
 
@@ -165,7 +176,7 @@ describe('Share as image', () => {
   it('reports a failed capture', async () => {
     const { phone } = await openPiece({ photos: [] });
     phone.viewCapture.captureView.mockRejectedValue(new Error('No memory'));
-    await openPreview(CARD);
+    await openPreview(CARD_MENU_ITEM);
 
     await pressButton('Share image');
 
@@ -176,7 +187,7 @@ describe('Share as image', () => {
 describe('Send photo with watermark', () => {
   it('asks for a missing text and continues with it', async () => {
     const { phone } = await openPiece({}, '');
-    await openPreview(WATERMARK);
+    await openPreview(WATERMARK_MENU_ITEM);
 
     await typeText('Watermark text', 'Coll-Y');
     await pressButton('Save');
@@ -189,7 +200,7 @@ describe('Send photo with watermark', () => {
 
   it('cannot be sent without a text', async () => {
     await openPiece({}, '');
-    await openPreview(WATERMARK);
+    await openPreview(WATERMARK_MENU_ITEM);
 
     await pressButton('Close');
 
@@ -201,7 +212,7 @@ describe('Send photo with watermark', () => {
     const { phone } = await openPiece();
     await advanceFrames(() => phone.setOnline(false));
 
-    await openPreview(WATERMARK);
+    await openPreview(WATERMARK_MENU_ITEM);
 
     expect(getPhoto().props.source.uri).toContain('_medium');
     expect(screen.getByText(/uses a smaller copy/)).toBeOnTheScreen();
@@ -210,14 +221,14 @@ describe('Send photo with watermark', () => {
   it('needs a connection when only the thumbnail is cached', async () => {
     await openPieceOffline();
 
-    await openPreview(WATERMARK);
+    await openPreview(WATERMARK_MENU_ITEM);
 
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
   });
 
   it('says so when another device removes the photo', async () => {
     const { phone, server, user, pieces } = await openPiece();
-    await openPreview(WATERMARK);
+    await openPreview(WATERMARK_MENU_ITEM);
 
     server.pieces.replacePhotos(user, pieces[0].id, []);
     await advanceFrames(() => phone.receiveEvent('pieces'));

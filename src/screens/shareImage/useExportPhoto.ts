@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
 import type { DisplayPhoto } from '../../types/piece';
 
@@ -20,6 +20,9 @@ export function useExportPhoto(photo: DisplayPhoto | undefined) {
       copy.uri === null ? !copy.error : !undecodableUris.includes(copy.uri),
     );
   const uri = bestCopy?.uri ?? null;
+
+  // A URI that is shown a second time is decoded a second time.
+  useEffect(() => () => setLoadedUri(null), [uri]);
 
   function reportDecodeError() {
     if (uri !== null) {

@@ -6,6 +6,7 @@ import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet/ConfirmSheet';
@@ -21,42 +22,55 @@ import { useSession } from '../../hooks/useSession';
 import { useAppDispatch } from '../../store/hooks';
 import { deleteAccount } from '../../store/thunks/session';
 import type { StackScreenProps } from '../../types/navigation';
+import { useStyles } from './styles';
 
 export function DeleteAccountScreen({
   navigation,
 }: StackScreenProps<'DeleteAccount'>) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
   const { user } = useSession();
-  const count = useCollection().newestFirst.length;
+  const pieceCount = useCollection().newestFirst.length;
   const [typedText, setTypedText] = useState('');
   const deletion = useMutation({ mutationFn: () => dispatch(deleteAccount()) });
-  const word = t('settings.deletion.word');
+  const expectedWord = t('settings.deletion.word');
   return (
     <Screen
       title={t('settings.deletion.title')}
       onBack={navigation.goBack}
       footer={
-        <Button
-          label={t('settings.deletion.confirm')}
-          variant="destructive"
-          flexGrow={1}
-          isDisabled={typedText.trim().toUpperCase() !== word}
-          isLoading={deletion.isPending}
-          onPress={deletion.mutate}
-        />
+        <View style={styles.footerForm}>
+          <TextField
+            label={t('settings.deletion.prompt', { word: expectedWord })}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            value={typedText}
+            onChangeText={setTypedText}
+          />
+          <Button
+            label={t('settings.deletion.confirm')}
+            variant="destructive"
+            isDisabled={typedText.trim().toUpperCase() !== expectedWord}
+            isLoading={deletion.isPending}
+            onPress={deletion.mutate}
+          />
+        </View>
       }>
       <ScrollContent>
         <Text color="textSecondary">
           {t('settings.deletion.message', { email: user.email })}
         </Text>
         <ListSection>
-          <ListRow
-            icon={Coins}
-            iconBackground="dangerTint"
-            label={t('settings.deletion.pieces', { count })}
-          />
+          {pieceCount > 0 && (
+            <ListRow
+              icon={Coins}
+              iconBackground="dangerTint"
+              label={t('settings.deletion.pieces', { count: pieceCount })}
+            />
+          )}
           <ListRow
             icon={Users}
             iconBackground="dangerTint"
@@ -75,7 +89,7 @@ export function DeleteAccountScreen({
             />
           )}
         </ListSection>
-        {count > 0 && (
+        {pieceCount > 0 && (
           <Banner
             icon={FileDown}
             tone="info"
@@ -86,13 +100,6 @@ export function DeleteAccountScreen({
             }}
           />
         )}
-        <TextField
-          label={t('settings.deletion.prompt', { word })}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          value={typedText}
-          onChangeText={setTypedText}
-        />
       </ScrollContent>
       {deletion.error && (
         <ConfirmSheet

@@ -11,13 +11,19 @@ import { useAppDispatch } from '../../store/hooks';
 import { updateProfile } from '../../store/thunks/settings';
 import { displayNameField, watermarkTextField } from '../../utils/formFields';
 
-const SCHEMAS = {
-  displayName: z.object({ text: displayNameField }),
-  watermarkText: z.object({ text: watermarkTextField }),
-};
+const FIELDS = {
+  displayName: {
+    schema: z.object({ text: displayNameField }),
+    inputProps: { autoCapitalize: 'words', autoComplete: 'name' },
+  },
+  watermarkText: {
+    schema: z.object({ text: watermarkTextField }),
+    inputProps: { autoComplete: 'off' },
+  },
+} as const;
 
 interface Props {
-  name: keyof typeof SCHEMAS;
+  name: keyof typeof FIELDS;
   onClose: () => void;
 }
 
@@ -25,7 +31,8 @@ export function ProfileTextSheet({ name, onClose }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { user } = useSession();
-  const form = useZodForm(SCHEMAS[name], { text: user[name] });
+  const { schema, inputProps } = FIELDS[name];
+  const form = useZodForm(schema, { text: user[name] });
   const { submitForm, isSubmitting, errorMessage } = useSubmit(
     form,
     async ({ text }) => {
@@ -54,6 +61,7 @@ export function ProfileTextSheet({ name, onClose }: Props) {
           label={t(`settings.${name}.label`)}
           hint={t(`settings.${name}.hint`)}
           onSubmitEditing={submitForm}
+          {...inputProps}
         />
         {errorMessage !== undefined && (
           <Banner tone="danger" message={errorMessage} />

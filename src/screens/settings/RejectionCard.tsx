@@ -39,10 +39,11 @@ export function RejectionCard({ rejection }: { rejection: Rejection }) {
           </Text>
         </View>
       </View>
-      <View style={styles.row}>
+      <View style={styles.buttonRow}>
         <Button
           label={t('common.discard')}
           variant="danger"
+          flexGrow={1}
           onPress={() => setIsConfirming(true)}
         />
         <Button

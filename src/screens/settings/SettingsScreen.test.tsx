@@ -21,15 +21,28 @@ async function confirmDeletion(text = 'delete') {
   await pressButton('Delete my account');
 }
 
-it('switches the language while offline, and keeps it after a restart', async () => {
-  const { phone } = await openSettings();
-  await advanceFrames(() => phone.setOnline(false));
-  await pressButton(/Language/);
+describe('a language chosen offline', () => {
+  async function selectSpanishOffline() {
+    const { phone } = await openSettings();
+    await advanceFrames(() => phone.setOnline(false));
+    await pressButton(/Language/);
+    await selectOption('Español');
+    return { phone };
+  }
 
-  await selectOption('Español');
-  await restartApp(phone);
+  it('applies at once', async () => {
+    await selectSpanishOffline();
 
-  expect(screen.getByRole('tab', { name: 'Ajustes' })).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name: 'Ajustes' })).toBeOnTheScreen();
+  });
+
+  it('is kept after a restart', async () => {
+    const { phone } = await selectSpanishOffline();
+
+    await restartApp(phone);
+
+    expect(screen.getByRole('tab', { name: 'Ajustes' })).toBeOnTheScreen();
+  });
 });
 
 it('remembers the chosen appearance', async () => {
@@ -93,6 +106,14 @@ it('warns about unsent work before signing out', async () => {
 });
 
 describe('deleting the account', () => {
+  it('lists no pieces for an empty collection', async () => {
+    await openSettings();
+
+    await pressButton('Delete account');
+
+    expect(screen.queryByText(/pieces and their photos/)).toBeNull();
+  });
+
   it('needs the typed word', async () => {
     const { server } = await openSettings();
 

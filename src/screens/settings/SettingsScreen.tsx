@@ -66,7 +66,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
               <ListRow
                 icon={Store}
                 iconBackground="accentTint"
-                label={t('settings.sellerConsole')}
+                label={t('seller.title')}
                 onPress={() => navigation.navigate('SellerConsole')}
               />
             </ListSection>

@@ -9,14 +9,14 @@ export function SignOutSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showError = useShowError();
-  const count = useAppSelector(selectUnsentPieceCount);
-  const hasUnsentWork = count > 0;
+  const unsentPieceCount = useAppSelector(selectUnsentPieceCount);
+  const hasUnsentWork = unsentPieceCount > 0;
   return (
     <ConfirmSheet
       title={t('settings.signOutTitle')}
       message={
         hasUnsentWork
-          ? t('settings.signOutUnsent', { count })
+          ? t('settings.signOutUnsent', { count: unsentPieceCount })
           : t('settings.signOutMessage')
       }
       confirmLabel={t(

@@ -11,6 +11,7 @@ import { useAppSelector } from '../../store/hooks';
 import type { StackScreenProps } from '../../types/navigation';
 import { QueuedPieceRow } from './QueuedPieceRow';
 import { RejectionCard } from './RejectionCard';
+import { SyncDetails } from './SyncDetails';
 import { SyncStatusCard } from './SyncStatusCard';
 
 const MAX_LISTED_PIECE_COUNT = 20;
@@ -60,6 +61,7 @@ export function SyncScreen({ navigation }: StackScreenProps<'Sync'>) {
             <ListRow label={t('sync.morePieces', { count: unlistedCount })} />
           )}
         </ListSection>
+        <SyncDetails />
       </ScrollContent>
     </Screen>
   );

@@ -6,18 +6,13 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card/Card';
-import { DetailList } from '../../components/DetailList/DetailList';
 import { Icon } from '../../components/Icon/Icon';
 import { Text } from '../../components/Text/Text';
-import { useCollection } from '../../hooks/usePieces';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { useLanguage } from '../../i18n/useLanguage';
-import { useAppSelector } from '../../store/hooks';
 import { useTheme } from '../../styles';
-import { formatDateTime } from '../../utils/dates';
 import { useStyles } from './styles';
 
-const APPEARANCES = {
+const STATUS_ICONS = {
   synced: { icon: CloudCheck, background: 'accentTint' },
   syncing: { icon: CloudUpload, background: 'cyanTint' },
   retrying: { icon: RefreshCw, background: 'pendingTint' },
@@ -27,43 +22,22 @@ const APPEARANCES = {
 
 export function SyncStatusCard() {
   const { t } = useTranslation();
-  const language = useLanguage();
   const styles = useStyles();
   const { colors } = useTheme();
   const status = useSyncStatus();
-  const syncedAt = useAppSelector(
-    state => state.collection.checkpoint?.syncedAt,
-  );
-  const count = useCollection().newestFirst.length;
-  const { icon, background } = APPEARANCES[status];
+  const { icon, background } = STATUS_ICONS[status];
   return (
-    <>
-      <Card accessible style={styles.row}>
-        <View
-          style={[styles.statusDisc, { backgroundColor: colors[background] }]}>
-          <Icon icon={icon} size={26} />
-        </View>
-        <View style={styles.fill}>
-          <Text variant="heading">{t(`sync.statuses.${status}`)}</Text>
-          <Text variant="label" color="textSecondary">
-            {t(`sync.explanations.${status}`)}
-          </Text>
-        </View>
-      </Card>
-      <DetailList
-        details={[
-          {
-            label: t('sync.lastSync'),
-            value: syncedAt
-              ? formatDateTime(syncedAt, language)
-              : t('sync.never'),
-          },
-          {
-            label: t('sync.onThisPhone'),
-            value: t('common.pieceCount', { count }),
-          },
-        ]}
-      />
-    </>
+    <Card accessible style={styles.row}>
+      <View
+        style={[styles.statusDisc, { backgroundColor: colors[background] }]}>
+        <Icon icon={icon} size={26} />
+      </View>
+      <View style={styles.fill}>
+        <Text variant="heading">{t(`sync.statuses.${status}`)}</Text>
+        <Text variant="label" color="textSecondary">
+          {t(`sync.explanations.${status}`)}
+        </Text>
+      </View>
+    </Card>
   );
 }

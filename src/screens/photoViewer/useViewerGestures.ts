@@ -104,7 +104,6 @@ export function useViewerGestures(
   }
 
   const drag = usePanGesture({
-    testID: 'viewer-drag',
     averageTouches: true,
     minDistance: isLensVisible ? 0 : TOUCH_SLOP,
     onBegin: ({ x, y }) => {

@@ -95,11 +95,33 @@ interface Props {
   exportPhoto: ExportPhoto;
 }
 
+function CardPhoto({ piece, photo, exportPhoto }: Props) {
+  const { rendition, uri } = exportPhoto;
+  if (!photo || !rendition) {
+    return (
+      <PiecePlaceholder
+        type={piece.type}
+        denomination={piece.denomination}
+        size={toPoints(620)}
+      />
+    );
+  }
+  return uri === null ? null : (
+    <PieceImage
+      key={uri}
+      photo={photo}
+      layers={[{ rendition, uri }]}
+      aspectRatio={CARD_PHOTO_SIZE.width / CARD_PHOTO_SIZE.height}
+      onLoad={exportPhoto.reportLoad}
+      onError={exportPhoto.reportDecodeError}
+    />
+  );
+}
+
 /** The shared card. It is the same in both colour schemes and any font scale. */
 export function ExportCard({ piece, photo, exportPhoto }: Props) {
   const { t } = useTranslation();
   const styles = useCardStyles();
-  const { rendition, uri } = exportPhoto;
   // Without a denomination, the caption already shows the title.
   const title = piece.denomination === null ? null : piece.title;
   return (
@@ -120,22 +142,7 @@ export function ExportCard({ piece, photo, exportPhoto }: Props) {
         </CardText>
       </View>
       <View style={styles.stage}>
-        {photo && rendition ? (
-          <PieceImage
-            key={uri}
-            photo={photo}
-            layers={[{ rendition, uri }]}
-            aspectRatio={CARD_PHOTO_SIZE.width / CARD_PHOTO_SIZE.height}
-            onLoad={exportPhoto.reportLoad}
-            onError={exportPhoto.reportDecodeError}
-          />
-        ) : (
-          <PiecePlaceholder
-            type={piece.type}
-            denomination={piece.denomination}
-            size={toPoints(620)}
-          />
-        )}
+        <CardPhoto piece={piece} photo={photo} exportPhoto={exportPhoto} />
       </View>
       <CardCaption piece={piece} />
     </ColorSchemeContext>

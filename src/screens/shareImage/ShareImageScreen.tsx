@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Screen } from '../../components/Screen/Screen';
+import { ScrollContent } from '../../components/ScrollContent/ScrollContent';
 import { usePiece } from '../../hooks/usePieces';
 import type { StackScreenProps } from '../../types/navigation';
 import { PhotoChooser } from './PhotoChooser';
@@ -39,16 +40,18 @@ export function ShareImageScreen({
   }
   return (
     <Screen onBack={navigation.goBack}>
-      <EmptyState
-        icon={ImageOff}
-        tone="neutral"
-        title={t('shareImage.removedTitle')}
-        message={t('shareImage.removedMessage')}>
-        <Button
-          label={t('collection.backToCollection')}
-          onPress={() => navigation.popTo('Tabs')}
-        />
-      </EmptyState>
+      <ScrollContent>
+        <EmptyState
+          icon={ImageOff}
+          tone="neutral"
+          title={t('shareImage.removedTitle')}
+          message={t('shareImage.removedMessage')}>
+          <Button
+            label={t('collection.backToCollection')}
+            onPress={() => navigation.popTo('Tabs')}
+          />
+        </EmptyState>
+      </ScrollContent>
     </Screen>
   );
 }

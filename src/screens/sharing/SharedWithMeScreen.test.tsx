@@ -88,6 +88,12 @@ describe('the code field', () => {
   });
 });
 
+async function leaveCollection() {
+  await pressButton("Options for Andrés's collection");
+  await pressButton('Leave collection');
+  await pressButton('Leave');
+}
+
 describe('the list of collections', () => {
   it('has one entry for a code that is redeemed twice', async () => {
     const { phone, share } = await createViewerScenario();
@@ -100,16 +106,22 @@ describe('the list of collections', () => {
     expect(screen.getAllByLabelText('Andrés, 1 piece')).toHaveLength(1);
   });
 
-  it('drops a collection that the user leaves, with its photos', async () => {
+  it('drops a collection that the user leaves', async () => {
     const { phone, share } = await createViewerScenario();
     await openSharedTab(phone);
 
-    await pressButton("Options for Andrés's collection");
-    await pressButton('Leave collection');
-    await pressButton('Leave');
+    await leaveCollection();
 
     expect(screen.getByText('Nothing shared with you yet')).toBeOnTheScreen();
     expect(share.viewers.size).toBe(0);
+  });
+
+  it('erases the photos of a collection that the user leaves', async () => {
+    const { phone, share } = await createViewerScenario();
+    await openSharedTab(phone);
+
+    await leaveCollection();
+
     expect(phone.files.listPaths(share.owner.id)).toEqual([]);
   });
 

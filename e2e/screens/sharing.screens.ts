@@ -124,6 +124,7 @@ test('Shared With Me', async ({ page, account, t, captureScreen }) => {
   await pressButton(page, t('sharing.redeem.submit'));
   await page.getByRole('alert').waitFor();
   await captureScreen('shared-list-invalid-code');
+  await getField(page, t('sharing.redeem.label')).clear();
 
   await page.context().setOffline(true);
   await captureScreen('shared-list-offline');
@@ -148,6 +149,10 @@ test('a shared collection', async ({ page, account, t, captureScreen }) => {
   await page.getByRole('searchbox').fill('thaler');
   await captureScreen('shared-collection-no-results');
   await pressButton(page, t('common.clearSearch'));
+
+  await page.context().setOffline(true);
+  await captureScreen('shared-collection-offline');
+  await page.context().setOffline(false);
 
   await pressButton(page, /^8 reales/);
   await captureScreen('shared-piece');

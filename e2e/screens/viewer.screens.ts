@@ -6,6 +6,7 @@ import { PHOTOS } from '../support/Account';
 import {
   failRequests,
   getField,
+  getText,
   holdRequests,
   pressButton,
   signIn,
@@ -14,6 +15,7 @@ import { test } from './fixtures';
 
 const FULL_FILE_URL = /\/photos\/[\w-]+$/;
 const LARGE_FILE_URL = /\/photos\/[\w-]+(\/medium)?$/;
+const ANY_FILE_URL = /\/photos\//;
 const SPAIN = { country: 'España', countryCode: 'ES' };
 const COIN = {
   ...SPAIN,
@@ -130,6 +132,23 @@ test('share as image', async ({ page, account, t, captureScreen }) => {
   await captureCard(/100 pesetas/, 'share-card-banknote');
   await captureCard(/Exposición/, 'share-card-medal');
   await captureCard(/8 reales/, 'share-card-no-photo');
+});
+
+test('an unavailable photo', async ({ page, account, t, captureScreen }) => {
+  const piece = await account.addPiece(COIN, COIN_PHOTOS);
+  await failRequests(page, ANY_FILE_URL);
+  await signIn(page, account);
+  await pressButton(page, /5 pesetas/);
+
+  await pressButton(page, t('photos.openViewer'));
+  await captureScreen('viewer-no-photo');
+  await pressButton(page, t('common.close'));
+
+  await openShareImage(page, t, 'shareAsImage');
+  await captureScreen('share-card-photo-failed');
+  await account.fetchJson('DELETE', `/pieces/${piece.id}`);
+  await getText(page, t('shareImage.removedTitle')).waitFor();
+  await captureScreen('share-card-removed');
 });
 
 test('photo with watermark', async ({ page, account, t, captureScreen }) => {

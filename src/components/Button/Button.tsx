@@ -50,6 +50,7 @@ export function Button({
       style={[
         styles.button,
         styles[variant],
+        isLoading && styles.loading,
         flexGrow !== undefined && [styles.rowItem, { flexGrow }],
       ]}>
       {isLoading ? (

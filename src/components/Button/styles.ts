@@ -17,6 +17,8 @@ export const useStyles = createStyles(colors => {
       paddingHorizontal: spacing.md,
       paddingVertical: spacing.xxs,
     },
+    // A loading button ignores presses, but is not dimmed like a disabled one.
+    loading: { opacity: 1 },
     rowItem: { flexShrink: 1 },
     label: { flexShrink: 1 },
     primary: { backgroundColor: colors.text },

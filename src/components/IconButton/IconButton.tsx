@@ -33,6 +33,7 @@ export function IconButton({
   isDisabled,
 }: Props) {
   const styles = useStyles();
+  const isOnStage = variant === 'stage';
   return (
     <Touchable
       aria-label={label}
@@ -41,11 +42,11 @@ export function IconButton({
       style={[styles.button, styles[variant]]}>
       <Icon icon={icon} color={ICON_COLORS[variant]} />
       {badgeCount > 0 && (
-        <View style={styles.badge}>
+        <View style={[styles.badge, isOnStage && styles.stageBadge]}>
           <Text
             variant="caption"
             weight="bold"
-            color="onInk"
+            color={isOnStage ? 'ink' : 'onInk'}
             allowFontScaling={false}>
             {badgeCount}
           </Text>

@@ -31,4 +31,5 @@ export const useStyles = createStyles(colors => ({
     right: -4,
     top: -4,
   },
+  stageBadge: { backgroundColor: colors.accent },
 }));

@@ -4,8 +4,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { useLanguage } from '../../i18n/useLanguage';
 import { MAX_FONT_SCALE, typography } from '../../styles';
 import type { ShopItem } from '../../types/api';
-import { formatItemCaption } from '../../utils/shopItemLabels';
-import { Price } from '../Price/Price';
+import { formatPrice } from '../../utils/money';
+import { formatYear, getShortCountryName } from '../../utils/pieceLabels';
+import { joinParts } from '../../utils/text';
 import { StockBadge } from '../StockBadge/StockBadge';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
@@ -29,6 +30,11 @@ export function ShopItemCard({ item, image, onPress }: Props) {
   const styles = useStyles();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const isSoldOut = item.stock === 0;
+  // The country is last, so that truncation keeps the year.
+  const origin = joinParts([
+    formatYear(item.year, t),
+    getShortCountryName(item, language),
+  ]);
   return (
     <Touchable onPress={onPress} style={styles.card}>
       <View style={styles.imageArea}>
@@ -43,14 +49,24 @@ export function ShopItemCard({ item, image, onPress }: Props) {
             {item.title}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {formatItemCaption(item, language, t)}
+            {origin || item.sellerName}
           </Text>
         </View>
-        <Price
-          amount={item.price}
-          currency={item.currency}
-          color={isSoldOut ? 'textSecondary' : 'text'}
-        />
+        <View style={styles.priceRow}>
+          <Text
+            weight="bold"
+            color={isSoldOut ? 'textSecondary' : 'text'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.price}>
+            {formatPrice(item.price, item.currency, language)}
+          </Text>
+          {item.condition && (
+            <Text variant="caption" weight="semiBold" color="textSecondary">
+              {t(`piece.grades.${item.condition}`)}
+            </Text>
+          )}
+        </View>
       </View>
       <View style={styles.badge}>
         <StockBadge item={item} />

@@ -15,5 +15,7 @@ export const useStyles = createStyles(colors => ({
   },
   soldOutImage: { opacity: 0.45 },
   texts: { padding: spacing.xxs, paddingTop: spacing.xs },
+  priceRow: { alignItems: 'center', flexDirection: 'row', gap: spacing.xxs },
+  price: { flex: 1 },
   badge: { left: 10, position: 'absolute', top: 10 },
 }));

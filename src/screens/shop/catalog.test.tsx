@@ -32,6 +32,12 @@ describe('the catalog', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
+  it("abbreviates a card's long country name", async () => {
+    await openShop({ items: [{ countryCode: 'US', year: 1899 }] });
+
+    expect(screen.getByText('1899 · USA')).toBeOnTheScreen();
+  });
+
   it('names a search without results', async () => {
     await openShop({ items: [{}] });
 

@@ -34,7 +34,9 @@ export function QuantityStepper({
       <Text
         aria-label={t('shop.cart.quantity', { quantity })}
         aria-live="polite"
-        weight="semiBold">
+        weight="semiBold"
+        align="center"
+        style={styles.quantity}>
         {quantity}
       </Text>
       <IconButton

@@ -7,4 +7,5 @@ export const useStyles = createStyles(colors => ({
     borderRadius: radius.full,
     flexDirection: 'row',
   },
+  quantity: { minWidth: 20 },
 }));

@@ -30,7 +30,7 @@ export function CartLineRow({ line }: { line: CheckedCartLine }) {
   const { item, quantity, maxQuantity, conflict } = line;
   return (
     <View style={styles.line}>
-      <View style={styles.lineSummary}>
+      <View style={styles.cartLineHeader}>
         <Touchable
           onPress={() => navigation.navigate('ShopItem', { itemId: item.id })}
           style={[styles.lineSummary, styles.fill]}>

@@ -22,6 +22,7 @@ export function CartScreen({ navigation }: StackScreenProps<'Cart'>) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { lines, hasConflicts, hasUnconfirmedCheckout, isRetry } = useCart();
+  const subtotals = calculateSubtotals(lines.filter(isLineInStock));
 
   if (lines.length === 0) {
     return <EmptyCartScreen />;
@@ -32,11 +33,11 @@ export function CartScreen({ navigation }: StackScreenProps<'Cart'>) {
       onBack={navigation.goBack}
       footer={
         <>
-          <FooterRow>
-            <SubtotalRow
-              subtotals={calculateSubtotals(lines.filter(isLineInStock))}
-            />
-          </FooterRow>
+          {subtotals.length > 0 && (
+            <FooterRow>
+              <SubtotalRow subtotals={subtotals} />
+            </FooterRow>
+          )}
           <Button
             label={t(
               hasConflicts ? 'shop.conflicts.review' : 'shop.cart.submit',

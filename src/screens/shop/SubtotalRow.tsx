@@ -9,9 +9,6 @@ import { useStyles } from './styles';
 export function SubtotalRow({ subtotals }: { subtotals: Subtotal[] }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (subtotals.length === 0) {
-    return null;
-  }
   return (
     <SplitRow>
       <View>

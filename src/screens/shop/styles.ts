@@ -31,6 +31,12 @@ export const useStyles = createStyles(colors => ({
   },
   line: { gap: spacing.xs, paddingVertical: spacing.sm },
   lineSummary: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
+  // The margin aligns the remove button's icon with the amount below it.
+  cartLineHeader: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    marginRight: -spacing.sm,
+  },
   amounts: { alignItems: 'flex-end' },
   form: { gap: spacing.md },
 }));

@@ -64,6 +64,10 @@ function pressText(page: Page, text: string) {
   return getText(page, text).last().click();
 }
 
+function waitForToastToClose(page: Page, message: string) {
+  return getText(page, message).waitFor({ state: 'hidden' });
+}
+
 /** One order in each status, the submitted one last. */
 async function addOrders(buyer: Account, seller: Account) {
   const coin = await addDemoItem(seller, COIN);
@@ -253,24 +257,31 @@ test('my orders', async ({ page, account, t, captureScreen }) => {
   await captureScreen('order-cancelled');
   await pressButton(page, t('common.back'));
   await pressText(page, t('shop.orders.statuses.contacted'));
+  await waitForToastToClose(page, t('shop.orders.statusChanged.cancelled'));
   await captureScreen('order-contacted');
 });
 
 test('order requests', async ({ page, context, account, t, captureScreen }) => {
   const item = await addShopItem(await createSeller());
-  const { number } = await submitOrder(account, [item]);
-  const title = t('shop.orders.number', { number });
+  const order = await submitOrder(account, [item]);
   await signIn(page, account);
   await openTab(page, t('common.tabs.Shop'));
   await failRequests(page, ORDERS_URL);
   await pressButton(page, t('shop.orders.title'));
   await getText(page, t('common.errorTitle')).waitFor();
   await captureScreen('orders-error');
-  await page.unroute(ORDERS_URL);
+  await page.route(ORDERS_URL, route =>
+    route.fulfill({
+      json: { orders: [order], cursor: order.id, hasMore: true },
+    }),
+  );
+  await failRequests(page, /\/orders\?cursor/);
   await pressButton(page, t('common.retry'));
+  await getText(page, t('shop.nextPageFailed')).waitFor();
+  await captureScreen('orders-next-page-failed');
 
   await holdRequests(page, ORDER_URL);
-  await pressText(page, title);
+  await pressText(page, t('shop.orders.number', { number: order.number }));
   await captureScreen('order-loading');
   await failRequests(page, ORDER_URL, 404, 'not_found');
   // The live event of another order refetches the open one.
@@ -305,6 +316,7 @@ test('seller console', async ({ page, locale, account, t, captureScreen }) => {
   await pressButton(page, t('common.back'));
 
   await openTab(page, t('seller.items.title'));
+  await waitForToastToClose(page, t('shop.orders.statusChanged.contacted'));
   await captureScreen('seller-items');
   await pressButton(page, t('seller.items.menu', { title: 'Victorian penny' }));
   await captureScreen('seller-item-menu');
@@ -339,6 +351,7 @@ test('seller items', async ({ page, locale, t, captureScreen }) => {
   const seller = await createSeller({ language: locale.slice(0, 2) });
   const coin = await addDemoItem(seller, COIN);
   const menuLabel = t('seller.items.menu', { title: coin.title });
+  await limitCatalog(page, seller);
   await signIn(page, seller);
   await openTab(page, t('common.tabs.Shop'));
   await captureScreen('shop-as-seller');

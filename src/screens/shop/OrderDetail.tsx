@@ -8,6 +8,7 @@ import { ListSection } from '../../components/ListSection/ListSection';
 import { OrderProgress } from '../../components/OrderProgress/OrderProgress';
 import { Screen } from '../../components/Screen/Screen';
 import { ScrollContent } from '../../components/ScrollContent/ScrollContent';
+import { useShowToast } from '../../components/Toast/ToastProvider';
 import { useShowError } from '../../hooks/useErrorMessage';
 import { useSetOrderStatus } from '../../hooks/useOrders';
 import { useSession } from '../../hooks/useSession';
@@ -51,6 +52,7 @@ function OrderLines({ order, title }: { order: Order; title: string }) {
 export function OrderDetail({ order }: { order: Order }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const showToast = useShowToast();
   const showError = useShowError();
   const party = getOrderParty(order, useSession().user.id);
   const statusChange = useSetOrderStatus(order.id);
@@ -66,7 +68,11 @@ export function OrderDetail({ order }: { order: Order }) {
       : t('shop.soldByName', { name: order.sellerName });
 
   function setStatus(status: NextOrderStatus) {
-    statusChange.mutate(status, { onError: showError, onSettled: closeSheet });
+    statusChange.mutate(status, {
+      onSuccess: () => showToast(t(`shop.orders.statusChanged.${status}`)),
+      onError: showError,
+      onSettled: closeSheet,
+    });
   }
 
   function requestStatus(status: NextOrderStatus) {

@@ -47,6 +47,15 @@ describe('a buyer', () => {
     expect(orders[0].status).toBe('cancelled');
   });
 
+  it('is told that the order was cancelled', async () => {
+    await openBuyerOrder();
+    await pressButton('Cancel order');
+
+    await pressButton('Cancel order');
+
+    expect(screen.getByText('Order cancelled')).toBeOnTheScreen();
+  });
+
   it('cannot cancel once the seller has made contact', async () => {
     await openBuyerOrder({ status: 'contacted' });
 

@@ -8,7 +8,7 @@ import { NoResultsState } from '../../components/EmptyState/NoResultsState';
 import { useSellerOrders } from '../../hooks/useOrders';
 import { type OrderStatus, zOrderStatus } from '../../types/api';
 import { CardList } from '../shop/CardList';
-import { OrderTile } from '../shop/OrderTile';
+import { ORDER_TILE_HEIGHT, OrderTile } from '../shop/OrderTile';
 import { styles } from './styles';
 
 export function OrderInbox() {
@@ -31,6 +31,7 @@ export function OrderInbox() {
       <CardList
         key={status}
         query={query}
+        skeletonCardHeight={ORDER_TILE_HEIGHT}
         renderCard={order => <OrderTile order={order} party="seller" />}
         emptyState={
           status === null ? (

@@ -10,10 +10,12 @@ import { Text } from '../../components/Text/Text';
 import { Touchable } from '../../components/Touchable/Touchable';
 import { useLanguage } from '../../i18n/useLanguage';
 import type { ShopItem } from '../../types/api';
-import { formatOrigin } from '../../utils/pieceLabels';
+import { formatYear, getShortCountryName } from '../../utils/pieceLabels';
 import { joinParts } from '../../utils/text';
 import { ShopItemThumbnail } from '../shop/ShopItemPhoto';
 import { styles } from './styles';
+
+export const ITEM_CARD_HEIGHT = 88;
 
 interface Props {
   item: ShopItem;
@@ -35,7 +37,8 @@ export function SellerItemCard({ item, onPress, onMenuPress }: Props) {
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {joinParts([
               t(`shop.categories.${item.category}`),
-              formatOrigin(item, language, t),
+              formatYear(item.year, t),
+              getShortCountryName(item, language),
             ])}
           </Text>
           <SplitRow>

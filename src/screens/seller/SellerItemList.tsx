@@ -17,7 +17,7 @@ import {
   zShopItemStatus,
 } from '../../types/api';
 import { CardList } from '../shop/CardList';
-import { SellerItemCard } from './SellerItemCard';
+import { ITEM_CARD_HEIGHT, SellerItemCard } from './SellerItemCard';
 import { SellerItemMenu } from './SellerItemMenu';
 import { styles } from './styles';
 
@@ -77,6 +77,7 @@ export function SellerItemList() {
       <CardList
         key={`${status}/${search}`}
         query={query}
+        skeletonCardHeight={ITEM_CARD_HEIGHT}
         renderCard={item => (
           <SellerItemCard
             item={item}

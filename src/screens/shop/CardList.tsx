@@ -1,15 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 import { CardsSkeleton } from '../../components/CardsSkeleton/CardsSkeleton';
+import { ScrollContent } from '../../components/ScrollContent/ScrollContent';
 import { useStyles } from './styles';
-import { usePagedListProps } from './usePagedListProps';
+import { usePagedList } from './usePagedList';
 
-const SKELETON_HEIGHTS = [128, 128, 128, 128];
+const SKELETON_CARD_COUNT = 3;
 
 interface Props<Row> {
   query: UseInfiniteQueryResult<Row[]>;
+  skeletonCardHeight: number;
   emptyState: ReactElement;
   renderCard: (row: Row) => ReactElement;
 }
@@ -17,14 +19,31 @@ interface Props<Row> {
 /** A paged column of cards. */
 export function CardList<Row extends { id: string }>({
   query,
+  skeletonCardHeight,
   emptyState,
   renderCard,
 }: Props<Row>) {
   const styles = useStyles();
-  const listProps = usePagedListProps(query, {
-    skeleton: <CardsSkeleton heights={SKELETON_HEIGHTS} />,
+  const { listProps, placeholder } = usePagedList(query, {
+    skeleton: (
+      <CardsSkeleton
+        heights={Array(SKELETON_CARD_COUNT).fill(skeletonCardHeight)}
+      />
+    ),
     emptyState,
   });
+  const { data, refreshing, onRefresh } = listProps;
+
+  if (data.length === 0) {
+    return (
+      <ScrollContent
+        refreshControl={
+          <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />
+        }>
+        {placeholder}
+      </ScrollContent>
+    );
+  }
   return (
     <FlashList
       {...listProps}

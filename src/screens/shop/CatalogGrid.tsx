@@ -16,12 +16,14 @@ import { usePinnedBar } from '../common/PieceBrowser/usePinnedBar';
 import { ShopHeader } from './ShopHeader';
 import { ShopItemPhoto } from './ShopItemPhoto';
 import { useStyles } from './styles';
-import { usePagedListProps } from './usePagedListProps';
+import { usePagedList } from './usePagedList';
 
 const AnimatedGrid = Animated.createAnimatedComponent(FlashList<ShopItem>);
 
 const MIN_CARD_WIDTH = 130;
 const PHOTO_WIDTH_FRACTION = 0.76;
+/** FlashList does not stretch its empty component. */
+const PLACEHOLDER_HEIGHT_FRACTION = 0.5;
 
 function useCardLayout() {
   const { width, fontScale } = useWindowDimensions();
@@ -50,7 +52,8 @@ export function CatalogGrid({ filter, filterBar, emptyState }: Props) {
   const pinnedBar = usePinnedBar(insets.top);
   const { columnCount, photoSize } = useCardLayout();
   const gridRef = useRef<FlashListRef<ShopItem>>(null);
-  const listProps = usePagedListProps(useCatalog(filter), {
+  const { height } = useWindowDimensions();
+  const { listProps, placeholder } = usePagedList(useCatalog(filter), {
     skeleton: <GridSkeleton columnCount={columnCount} />,
     emptyState,
   });
@@ -88,6 +91,11 @@ export function CatalogGrid({ filter, filterBar, emptyState }: Props) {
         progressViewOffset={insets.top}
         onScroll={pinnedBar.handleScroll}
         scrollEventThrottle={16}
+        ListEmptyComponent={
+          <View style={{ minHeight: height * PLACEHOLDER_HEIGHT_FRACTION }}>
+            {placeholder}
+          </View>
+        }
         ListHeaderComponent={
           <View
             style={[

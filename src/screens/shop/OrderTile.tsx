@@ -4,6 +4,8 @@ import type { Order } from '../../types/api';
 import type { OrderParty } from '../../utils/orders';
 import { ShopItemThumbnail } from './ShopItemPhoto';
 
+export const ORDER_TILE_HEIGHT = 156;
+
 interface Props {
   order: Order;
   party: OrderParty;

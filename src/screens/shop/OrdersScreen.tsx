@@ -6,7 +6,7 @@ import { useBuyerOrders } from '../../hooks/useOrders';
 import type { StackScreenProps } from '../../types/navigation';
 import { BrowseShopButton } from './BrowseShopButton';
 import { CardList } from './CardList';
-import { OrderTile } from './OrderTile';
+import { ORDER_TILE_HEIGHT, OrderTile } from './OrderTile';
 
 export function OrdersScreen({ navigation }: StackScreenProps<'Orders'>) {
   const { t } = useTranslation();
@@ -15,6 +15,7 @@ export function OrdersScreen({ navigation }: StackScreenProps<'Orders'>) {
     <Screen title={t('shop.orders.title')} onBack={navigation.goBack}>
       <CardList
         query={query}
+        skeletonCardHeight={ORDER_TILE_HEIGHT}
         renderCard={order => <OrderTile order={order} party="buyer" />}
         emptyState={
           <EmptyState

@@ -2,48 +2,38 @@ import type { FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Banner } from '../../components/Banner/Banner';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../styles';
 import { RequestErrorState } from '../common/RequestErrorState';
 import { useStyles } from './styles';
 
-/** FlashList does not stretch its empty component, so it has a minimum height. */
-const STATE_HEIGHT_FRACTION = 0.5;
-
 interface Placeholders {
   skeleton: ReactElement;
   emptyState: ReactElement;
 }
 
-/** The FlashList props that page and refresh `query` and show its states. */
-export function usePagedListProps<Row extends { id: string }>(
+/**
+ * Returns the FlashList props that page and refresh `query`, and the loading,
+ * error or empty state to show while the list has no rows.
+ */
+export function usePagedList<Row extends { id: string }>(
   query: UseInfiniteQueryResult<Row[]>,
   { skeleton, emptyState }: Placeholders,
-): Omit<FlashListProps<Row>, 'renderItem'> {
+) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
-  const { height } = useWindowDimensions();
-  const stateStyle = { minHeight: height * STATE_HEIGHT_FRACTION };
   const [isRefreshing, setIsRefreshing] = useState(false);
   const hasFailed = !isOnline || (query.isError && !query.isFetchNextPageError);
 
   function renderPlaceholder() {
     if (hasFailed) {
-      return (
-        <View style={stateStyle}>
-          <RequestErrorState error={query.error} onRetry={query.refetch} />
-        </View>
-      );
+      return <RequestErrorState error={query.error} onRetry={query.refetch} />;
     }
-    return query.isPending ? (
-      skeleton
-    ) : (
-      <View style={stateStyle}>{emptyState}</View>
-    );
+    return query.isPending ? skeleton : emptyState;
   }
 
   function renderFooter() {
@@ -68,7 +58,7 @@ export function usePagedListProps<Row extends { id: string }>(
     );
   }
 
-  return {
+  const listProps = {
     data: hasFailed ? [] : (query.data ?? []),
     keyExtractor: row => row.id,
     keyboardDismissMode: 'on-drag',
@@ -86,7 +76,8 @@ export function usePagedListProps<Row extends { id: string }>(
         query.fetchNextPage();
       }
     },
-    ListEmptyComponent: renderPlaceholder(),
     ListFooterComponent: renderFooter(),
-  };
+  } satisfies Partial<FlashListProps<Row>>;
+
+  return { listProps, placeholder: renderPlaceholder() };
 }

@@ -44,4 +44,7 @@ module.exports = {
   ],
   // With an empty cache, the first render compiles React Native.
   testTimeout: 300_000,
+  // Uncollected garbage grows a worker past 1 GB. On a busy machine, freeing
+  // that takes longer than the 500 ms that Jest allows a worker to exit.
+  workerIdleMemoryLimit: '400MB',
 };

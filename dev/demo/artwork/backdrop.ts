@@ -1,6 +1,6 @@
 import type { Scene } from './raster';
 
-export const BACKDROP_COLORS = {
+const BACKDROP_COLORS = {
   charcoal: '#2b2b31',
   navy: '#1e2a45',
   green: '#1d3a31',
@@ -11,7 +11,7 @@ export const BACKDROP_COLORS = {
 export type Backdrop = keyof typeof BACKDROP_COLORS;
 
 /** A plain cloth that fills the scene, lit from the top left. */
-export function drawBackdrop(backdrop: Backdrop): string {
+function drawBackdrop(backdrop: Backdrop): string {
   const bounds = 'x="-50%" y="-50%" width="100%" height="100%"';
   return `
     <filter id="grain" x="0" y="0" width="1" height="1" color-interpolation-filters="sRGB">

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { addShadow, type Backdrop, drawBackdrop, drawImage } from './backdrop';
+import { drawImage } from './backdrop';
 import { renderEngraving } from './engraving';
 import { drawLaceBand, drawLaceRing, drawLobedDisc } from './guilloche';
 import { createRandom, type Random } from './random';
@@ -9,7 +9,6 @@ import {
   mirrorShape,
   moveShape,
   repeatShape,
-  rotateShape,
   SCRIPT_FONT,
   SERIF_FONT,
 } from './shapes';
@@ -33,15 +32,15 @@ export type BanknoteDesign = {
   underprint: [edge: string, center: string];
   /** From 0 (crisp) to 1 (folded and stained). */
   wear: number;
-  backdrop: Backdrop;
   obverse: BanknoteFace;
   reverse?: BanknoteFace;
 };
 
 const PAPER_COLOR = '#f3ecd9';
 const SERIAL_COLOR = '#b3261e';
-const PAPER_OUTLINE =
-  'M-640-358Q-320-363 0-358T640-360Q643-180 640 0T641 359Q320 363 0 358T-639 360Q-643 180-640 0T-640-358Z';
+const PAPER_WIDTH = 1280;
+const PAPER_HEIGHT = 720;
+const PAPER_BOUNDS = `x="${-PAPER_WIDTH / 2}" y="${-PAPER_HEIGHT / 2}" width="${PAPER_WIDTH}" height="${PAPER_HEIGHT}"`;
 
 function drawPrint(
   text: string,
@@ -222,10 +221,11 @@ function drawPaperTexture(wear: number, random: Random): string {
     </filter>
     <radialGradient id="aging" r=".72"><stop offset=".55" stop-color="#a8803c" stop-opacity=".06"/><stop offset="1" stop-color="#8a6226" stop-opacity=".5"/></radialGradient>
     <linearGradient id="fold"><stop offset=".4" stop-opacity="0"/><stop offset=".498" stop-opacity=".14"/><stop offset=".5" stop-opacity=".34"/><stop offset=".501" stop-color="#fff" stop-opacity=".26"/><stop offset=".56" stop-color="#fff" stop-opacity="0"/></linearGradient>
-    <path d="${PAPER_OUTLINE}" filter="url(#creases)" style="mix-blend-mode:multiply"/>
-    <g opacity="${wear}"><path d="${PAPER_OUTLINE}" fill="url(#aging)"/><path d="${PAPER_OUTLINE}" fill="url(#fold)"/></g>`;
+    <rect ${PAPER_BOUNDS} filter="url(#creases)" style="mix-blend-mode:multiply"/>
+    <g opacity="${wear}"><rect ${PAPER_BOUNDS} fill="url(#aging)"/><rect ${PAPER_BOUNDS} fill="url(#fold)"/></g>`;
 }
 
+/** A scan that the paper fills, since a thumbnail would keep a rim of backdrop. */
 export async function createBanknoteScene(
   page: Page,
   design: BanknoteDesign,
@@ -244,15 +244,12 @@ export async function createBanknoteScene(
           face.layout === 'left' ? -1 : 1,
           random,
         );
-  const banknote =
-    addShadow(`<path d="${PAPER_OUTLINE}" fill="${PAPER_COLOR}"/>`, 8) +
-    `<g color="rgb(${design.ink})">${drawUnderprint(design)}${FRAMES[design.frame](design.value)}${print}</g>` +
-    drawPaperTexture(design.wear, random);
   return {
-    width: 1400,
-    height: 860,
+    width: PAPER_WIDTH,
+    height: PAPER_HEIGHT,
     content:
-      drawBackdrop(design.backdrop) +
-      rotateShape(banknote, (random() - 0.5) * 0.6),
+      `<rect ${PAPER_BOUNDS} fill="${PAPER_COLOR}"/>` +
+      `<g color="rgb(${design.ink})">${drawUnderprint(design)}${FRAMES[design.frame](design.value)}${print}</g>` +
+      drawPaperTexture(design.wear, random),
   };
 }

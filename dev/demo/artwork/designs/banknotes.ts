@@ -22,7 +22,6 @@ export const BANKNOTES: BanknoteDesign[] = [
     ink: [74, 44, 30],
     underprint: ['#c9803a', '#6f9c7a'],
     wear: 0.35,
-    backdrop: 'green',
     obverse: { layout: 'right', motif: drawBeardedKing() },
     reverse: { layout: 'center', motif: drawPalace() },
   },
@@ -38,7 +37,6 @@ export const BANKNOTES: BanknoteDesign[] = [
     ink: [22, 72, 52],
     underprint: ['#4f9f7c', '#d2a53e'],
     wear: 0.1,
-    backdrop: 'charcoal',
     obverse: { layout: 'left', motif: drawPalace() },
     reverse: {
       layout: 'center',
@@ -57,7 +55,6 @@ export const BANKNOTES: BanknoteDesign[] = [
     ink: [32, 52, 108],
     underprint: ['#8a7cc4', '#d9a066'],
     wear: 0.7,
-    backdrop: 'burgundy',
     obverse: { layout: 'left', motif: flipShape(drawShip()) },
   },
   {
@@ -72,7 +69,6 @@ export const BANKNOTES: BanknoteDesign[] = [
     ink: [128, 30, 38],
     underprint: ['#dd7a62', '#5fa79c'],
     wear: 0.2,
-    backdrop: 'navy',
     obverse: { layout: 'right', motif: moveShape(drawEagle(), 0, 10, 0.86) },
   },
   {
@@ -87,7 +83,6 @@ export const BANKNOTES: BanknoteDesign[] = [
     ink: [20, 78, 110],
     underprint: ['#56a9cf', '#e0b84a'],
     wear: 0.45,
-    backdrop: 'charcoal',
     obverse: { layout: 'left', motif: drawSun() },
     reverse: { layout: 'center', motif: drawMountains() },
   },
@@ -103,7 +98,6 @@ export const BANKNOTES: BanknoteDesign[] = [
     ink: [32, 42, 36],
     underprint: ['#86a283', '#b9b88f'],
     wear: 0.6,
-    backdrop: 'navy',
     obverse: { layout: 'right', motif: drawLaureateLiberty() },
   },
   {
@@ -118,7 +112,6 @@ export const BANKNOTES: BanknoteDesign[] = [
     ink: [150, 62, 20],
     underprint: ['#e39a3c', '#a7b552'],
     wear: 0.05,
-    backdrop: 'green',
     obverse: { layout: 'right', motif: drawMountains() },
   },
   {
@@ -133,7 +126,6 @@ export const BANKNOTES: BanknoteDesign[] = [
     ink: [76, 38, 96],
     underprint: ['#ad7cbc', '#7db590'],
     wear: 0.25,
-    backdrop: 'charcoal',
     obverse: { layout: 'left', motif: flipShape(drawQueen()) },
   },
 ];

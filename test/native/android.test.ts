@@ -93,6 +93,16 @@ it('sets the fragment factory before the activity is restored', () => {
   );
 });
 
+it('opts out of the predictive back gesture', () => {
+  expect(application.enableOnBackInvokedCallback).toBe('false');
+});
+
+it('requests the backported photo picker', () => {
+  expect(application.service['meta-data'].name).toBe(
+    'photopicker_activity:0:required',
+  );
+});
+
 it('draws edge to edge', () => {
   expect(readText('android/gradle.properties')).toMatch(
     /^edgeToEdgeEnabled=true$/m,

@@ -29,6 +29,6 @@ export async function startInbox(onMail: (mail: Mail) => void) {
   await once(listener, 'listening');
   return {
     port: (listener.address() as AddressInfo).port,
-    stop: () => listener.close(),
+    stopInbox: () => listener.close(),
   };
 }

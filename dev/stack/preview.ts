@@ -1,8 +1,9 @@
 import path from 'node:path';
-import type { ProxyOptions } from 'vite';
+import type { LogLevel, ProxyOptions } from 'vite';
 import { PROJECT_DIRECTORY } from './paths';
 
 const configFile = path.join(PROJECT_DIRECTORY, 'dev/preview/vite.config.mts');
+const WEBSOCKET_RESET_MESSAGE = /ws proxy.*\b(ECONNRESET|EPIPE)\b/s;
 
 function createProxy(apiUrl: string): Record<string, ProxyOptions> {
   return {
@@ -14,12 +15,28 @@ function createProxy(apiUrl: string): Record<string, ProxyOptions> {
   };
 }
 
+/**
+ * Vite's logger, without the errors that a closed tab causes by resetting its
+ * proxied WebSocket. A refused connection and HTTP proxy errors are still logged.
+ */
+async function createPreviewLogger(level: LogLevel) {
+  const { createLogger } = await import('vite');
+  const logger = createLogger(level, { allowClearScreen: false });
+  const logError = logger.error;
+  logger.error = (message, options) => {
+    if (!WEBSOCKET_RESET_MESSAGE.test(message)) {
+      logError(message, options);
+    }
+  };
+  return logger;
+}
+
 /** Serves the preview with hot reloading; resolves with its address. */
 export async function startLivePreview(apiUrl: string) {
   const { createServer } = await import('vite');
   const server = await createServer({
     configFile,
-    clearScreen: false,
+    customLogger: await createPreviewLogger('info'),
     server: { proxy: createProxy(apiUrl) },
   });
   await server.listen();
@@ -34,14 +51,17 @@ export async function startBundledPreview(
   const { build, preview } = await import('vite');
   const config = {
     configFile,
+    logLevel: 'warn' as const,
+    customLogger: await createPreviewLogger('warn'),
     build: { outDir: outputDirectory, minify: false },
   };
-  await build({ ...config, logLevel: 'warn' });
-  // Silent, because the proxy logs an error for each browser that is closed.
+  await build(config);
   const server = await preview({
     ...config,
-    logLevel: 'silent',
     preview: { host: '127.0.0.1', port: 0, proxy: createProxy(apiUrl) },
   });
-  return { url: server.resolvedUrls?.local[0], stop: () => server.close() };
+  return {
+    url: server.resolvedUrls?.local[0],
+    stopPreview: () => server.close(),
+  };
 }

@@ -5,8 +5,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { PROJECT_DIRECTORY, SERVER_DIRECTORY } from './paths';
 
-const TARGET_DIRECTORY =
-  process.env.CARGO_TARGET_DIR ?? path.join(SERVER_DIRECTORY, 'target');
+const TARGET_DIRECTORY = path.resolve(
+  SERVER_DIRECTORY,
+  process.env.CARGO_TARGET_DIR ?? 'target',
+);
 const BINARY_PATH =
   process.env.SERVER_BINARY_PATH ??
   path.join(TARGET_DIRECTORY, 'debug/exergo-server');
@@ -80,9 +82,9 @@ export async function startServer(options: ServerOptions) {
     await sleep(HEALTH_POLL_INTERVAL_MS);
   }
 
-  async function stop() {
+  async function stopServer() {
     child.kill();
     await exited;
   }
-  return { url, exited, stop };
+  return { url, exited, stopServer };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { appendFileSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { appendFileSync, rmSync, writeFileSync } from 'node:fs';
 import { type AddressInfo, createServer } from 'node:net';
 import path from 'node:path';
 import {
@@ -31,37 +31,38 @@ export default async function startStack() {
   const storageDirectory = path.join(runDirectory, 'storage');
   const mailPath = path.join(runDirectory, 'mail.jsonl');
   const databaseUrl = getDatabaseUrl(runName);
+  const bindAddress = `127.0.0.1:${await findFreePort()}`;
 
+  // Both builds come first, so that a failed one leaves no database behind.
   buildServer();
+  const { url: previewUrl, stopPreview } = await startBundledPreview(
+    `http://${bindAddress}`,
+    path.join(runDirectory, 'preview'),
+  );
   await ensureDatabase(databaseUrl);
-  mkdirSync(runDirectory, { recursive: true });
   writeFileSync(mailPath, '');
-  const inbox = await startInbox(mail =>
+  const { port: smtpPort, stopInbox } = await startInbox(mail =>
     appendFileSync(mailPath, `${JSON.stringify(mail)}\n`),
   );
-  const server = await startServer({
+  const { url: apiUrl, stopServer } = await startServer({
     databaseUrl,
-    bindAddress: `127.0.0.1:${await findFreePort()}`,
-    smtpPort: inbox.port,
+    bindAddress,
+    smtpPort,
     storageDirectory,
     logFilter: 'error',
   });
-  const preview = await startBundledPreview(
-    server.url,
-    path.join(runDirectory, 'preview'),
-  );
   process.env.E2E_STACK = JSON.stringify({
-    apiUrl: server.url,
-    previewUrl: preview.url,
+    apiUrl,
+    previewUrl,
     databaseUrl,
     storageDirectory,
     mailPath,
   });
 
   return async function stopStack() {
-    await preview.stop();
-    await server.stop();
-    inbox.stop();
+    await stopPreview();
+    await stopServer();
+    stopInbox();
     await dropDatabase(databaseUrl);
     rmSync(runDirectory, { recursive: true });
   };

@@ -12,11 +12,10 @@ import type {
   SignUpRequest,
   User,
 } from '../../src/types/api';
+import { DEMO_PHOTO_DIRECTORY } from '../stack/paths';
 import type { DemoLogin } from './logins';
 
 export type DemoAccount = { user: User; http: AxiosInstance };
-
-const PHOTO_DIRECTORY = path.resolve('dev/demo/photos');
 
 /** Resolves with null when `request` fails with one of `expectedCodes`. */
 export async function ignoreErrorCodes<Result>(
@@ -81,11 +80,11 @@ export async function uploadPhotos(
   name: string,
   parentField: 'pieceId' | 'shopItemId',
 ): Promise<void> {
-  const fileNames = (await readdir(PHOTO_DIRECTORY))
+  const fileNames = (await readdir(DEMO_PHOTO_DIRECTORY))
     .filter(fileName => fileName.startsWith(name))
     .sort();
   for (const fileName of fileNames) {
-    const bytes = await readFile(path.join(PHOTO_DIRECTORY, fileName));
+    const bytes = await readFile(path.join(DEMO_PHOTO_DIRECTORY, fileName));
     const form = new FormData();
     form.append('id', deriveId(account, fileName));
     form.append(parentField, deriveId(account, name));

@@ -2,6 +2,7 @@
 import { chromium } from '@playwright/test';
 
 import { findChromium } from '../chromium';
+import { runScript } from '../stack/runScript';
 
 type Icon = {
   path: string;
@@ -113,7 +114,4 @@ async function renderIcons(): Promise<void> {
   }
 }
 
-renderIcons().catch(error => {
-  console.error(error);
-  process.exitCode = 1;
-});
+runScript(renderIcons);

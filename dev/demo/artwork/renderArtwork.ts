@@ -1,7 +1,7 @@
 /**
  * Renders the JPEGs in dev/demo/photos/. Lettering uses the URW base 35 fonts.
  *
- * Usage: npx tsx dev/demo/artwork/renderArtwork.ts [file name pattern]
+ * Usage: npm run demo:artwork -- [file name pattern]
  */
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -9,6 +9,8 @@ import path from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 
 import { findChromium } from '../../chromium';
+import { DEMO_PHOTO_DIRECTORY } from '../../stack/paths';
+import { runScript } from '../../stack/runScript';
 import { createBanknoteScene } from './banknote';
 import { createBookScene } from './book';
 import { createCoinScene } from './coin';
@@ -25,7 +27,6 @@ import { renderJpeg, type Scene } from './raster';
 
 type Photo = { name: string; createScene: (page: Page) => Promise<Scene> };
 
-const OUTPUT_DIRECTORY = path.resolve('dev/demo/photos');
 const SIDES = ['obverse', 'reverse'] as const;
 
 function listPhotos(): Photo[] {
@@ -72,7 +73,10 @@ async function renderArtwork(namePattern: RegExp): Promise<void> {
       namePattern.test(name),
     )) {
       const jpeg = await renderJpeg(page, await photo.createScene(page));
-      await writeFile(path.join(OUTPUT_DIRECTORY, `${photo.name}.jpg`), jpeg);
+      await writeFile(
+        path.join(DEMO_PHOTO_DIRECTORY, `${photo.name}.jpg`),
+        jpeg,
+      );
       console.log(`${photo.name}.jpg: ${Math.round(jpeg.length / 1000)} kB`);
     }
   } finally {
@@ -80,7 +84,4 @@ async function renderArtwork(namePattern: RegExp): Promise<void> {
   }
 }
 
-renderArtwork(new RegExp(process.argv[2] ?? '')).catch(error => {
-  console.error(error);
-  process.exitCode = 1;
-});
+runScript(() => renderArtwork(new RegExp(process.argv[2] ?? '')));

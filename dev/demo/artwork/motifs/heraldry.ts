@@ -46,7 +46,7 @@ export function drawWreath(radius: number, spanDegrees = 145): string {
 }
 
 /** A royal crown whose band rests on the origin. */
-export function drawCrown(): string {
+function drawCrown(): string {
   const arches: Curve[] = [
     [112, -50, 190, -150, 80, -178, 6, -140],
     [58, -56, 100, -140, 50, -168, 4, -140],
@@ -121,7 +121,7 @@ export function drawCastle(): string {
   );
 }
 
-export function drawFleurDeLis(): string {
+function drawFleurDeLis(): string {
   return (
     mirrorShape(
       drawDome(
@@ -143,7 +143,7 @@ function drawShield(charges: string): string {
   );
 }
 
-export function drawQuarteredShield(): string {
+function drawQuarteredShield(): string {
   const chains =
     repeatRadially(
       8,

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { PHOTOS } from './support/Account';
 import {
   choosePhotos,
@@ -7,14 +8,21 @@ import {
   getText,
   holdRequests,
   pressButton,
+  selectOption,
   signIn,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-async function addFirstPhoto(page, photoPath) {
+async function addFirstPhoto(page: Page, photoPath: string) {
   await pressButton(page, 'New piece');
   await pressButton(page, 'Gallery');
   await choosePhotos(page, [photoPath]);
+}
+
+function getSelectedCondition(page: Page) {
+  return page
+    .getByRole('radiogroup', { name: 'Condition' })
+    .getByRole('radio', { checked: true });
 }
 
 test('a new account shows "No pieces yet" and totals of zero', async ({
@@ -38,15 +46,42 @@ test('the reader fills the fields of a banknote, and they stay editable', async 
   const releaseAnalysis = await holdRequests(page, '**/pieces/analyze');
 
   await addFirstPhoto(page, PHOTOS.banknote);
-  await expect(getText(page, 'Reading the photo…')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeVisible();
   releaseAnalysis();
 
   await expect(getField(page, 'Denomination')).toHaveValue('100 pesetas');
   await expect(getButton(page, 'Country')).toHaveText('Spain');
   await expect(getField(page, 'Year')).toHaveValue('1965');
-  await expect(getText(page, /^Estimate: /)).toBeVisible();
+  await expect(getSelectedCondition(page)).toBeVisible();
+
+  await getField(page, 'Denomination').fill('20 duros');
+  await pressButton(page, 'Country');
+  await selectOption(page, 'Andorra');
   await getField(page, 'Year').fill('1970');
+  await selectOption(page, 'Poor');
   await pressButton(page, 'Save');
+  await expect
+    .poll(() => account.listPieces())
+    .toMatchObject([
+      {
+        denomination: '20 duros',
+        countryCode: 'AD',
+        year: 1970,
+        condition: 'poor',
+      },
+    ]);
+});
+
+test('accepted suggestions are saved with the photo', async ({
+  page,
+  account,
+}) => {
+  await signIn(page, account);
+  await addFirstPhoto(page, PHOTOS.banknote);
+  await expect(getText(page, /^Estimate: /)).toBeVisible();
+
+  await pressButton(page, 'Save');
+
   await expect
     .poll(() => account.listPieces())
     .toMatchObject([
@@ -54,14 +89,14 @@ test('the reader fills the fields of a banknote, and they stay editable', async 
         type: 'banknote',
         denomination: '100 pesetas',
         countryCode: 'ES',
-        year: 1970,
+        year: 1965,
         aiStatus: 'done',
         photos: [{}],
       },
     ]);
 });
 
-test('a piece is saved by hand when the reader is down', async ({
+test('a failed analysis shows a toast and leaves the fields to be filled manually', async ({
   page,
   account,
 }) => {
@@ -74,6 +109,10 @@ test('a piece is saved by hand when the reader is down', async ({
     getText(page, "Couldn't read the image — fill in manually"),
   ).toBeVisible();
   await expect(getField(page, 'Denomination')).toHaveValue('');
+  await expect(getButton(page, 'Country')).toHaveText('Choose');
+  await expect(getField(page, 'Year')).toHaveValue('');
+  await expect(getSelectedCondition(page)).toHaveCount(0);
+
   await getField(page, 'Denomination').fill('20 duros');
   await pressButton(page, 'Save');
   await expect

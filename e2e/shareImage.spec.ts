@@ -7,6 +7,7 @@ import {
   choosePhotos,
   failRequests,
   getField,
+  openTab,
   pressButton,
   signIn,
 } from './support/actions';
@@ -17,6 +18,7 @@ import {
   getBrightness,
   getColor,
   getRowBrightness,
+  renderText,
   writePhoto,
 } from './support/pixels';
 
@@ -24,6 +26,8 @@ const PHOTO_SIZE = { width: 4000, height: 3000 };
 const SMALL_PHOTO_SIZE = { width: 900, height: 1200 };
 /** The change of brightness that JPEG encoding and resampling can cause. */
 const NOISE_LEVEL = 16;
+/** Half the brightness of white text at 60% opacity on black. */
+const TEXT_THRESHOLD = 76;
 const GRADIENT = `
   <radialGradient id="rings" r="0.2" spreadMethod="reflect">
     <stop stop-color="gold"/><stop offset="1" stop-color="steelblue"/>
@@ -97,10 +101,75 @@ async function exportWatermark(page: Page, photoPath: string, text: string) {
   const image = await decodeJpeg(page, await sendWithWatermark(page, text));
   const size = { width: image.width, height: image.height };
   const plainImage = await decodeJpeg(page, await readFile(photoPath), size);
-  return { image, size, bounds: findDifference(image, plainImage) };
+  return { image, size, bounds: findDifference(image, plainImage)! };
+}
+
+function findTextBounds(image: PNG) {
+  return findBounds(
+    image,
+    (x, y) => getBrightness(image, x, y) > TEXT_THRESHOLD,
+  )!;
+}
+
+/** Samples light text on black on a grid of 120 × 30, whatever its size. */
+function sampleTextMask(image: PNG) {
+  const { x, y, width, height } = findTextBounds(image);
+  return Array.from({ length: 120 * 30 }, (_, index) => {
+    const sampleX = Math.floor(x + (((index % 120) + 0.5) * width) / 120);
+    const sampleY = Math.floor(
+      y + ((Math.floor(index / 120) + 0.5) * height) / 30,
+    );
+    return getBrightness(image, sampleX, sampleY) > TEXT_THRESHOLD;
+  });
+}
+
+/** The intersection over union of the texts of two images, from 0 to 1. */
+function measureTextOverlap(image: PNG, otherImage: PNG) {
+  const mask = sampleTextMask(image);
+  const otherMask = sampleTextMask(otherImage);
+  const intersection = mask.filter((isSet, index) => isSet && otherMask[index]);
+  const union = mask.filter((isSet, index) => isSet || otherMask[index]);
+  return intersection.length / union.length;
 }
 
 test.describe('Send photo with watermark', () => {
+  test('draws the text from Settings at the bottom right', async ({
+    page,
+    account,
+  }) => {
+    const photoPath = await writePhoto(
+      page,
+      PHOTO_SIZE,
+      '<rect width="100%" height="100%"/>',
+    );
+    await account.addPiece({ denomination: '1 real' }, [photoPath]);
+    await signIn(page, account);
+    await openTab(page, 'Settings');
+    await pressButton(page, /^Watermark/);
+    await getField(page, 'Watermark text').fill('Coll-X');
+    await pressButton(page, 'Save');
+    await openTab(page, 'Collection');
+    await pressButton(page, /1 real/);
+
+    await pressButton(page, 'Share');
+    await pressButton(page, /^Send photo with watermark/);
+    const image = await decodeJpeg(
+      page,
+      await readSharedFile(page, 'Send photo'),
+    );
+
+    const expectedText = await renderText(
+      page,
+      'Coll-X',
+      'Commissioner-SemiBold',
+    );
+    // One differing letter lowers the overlap to about 0.75.
+    expect(measureTextOverlap(image, expectedText)).toBeGreaterThan(0.85);
+    const bounds = findTextBounds(image);
+    expect(bounds.x).toBeGreaterThan(0.8 * image.width);
+    expect(bounds.y).toBeGreaterThan(0.88 * image.height);
+  });
+
   test('changes the photo only at the bottom right', async ({
     page,
     account,

@@ -4,6 +4,7 @@ import {
   getButton,
   getField,
   getText,
+  muteLiveEvents,
   openApp,
   openTab,
   pressButton,
@@ -29,7 +30,7 @@ const test = base.extend<{ owner: Account }>({
   owner: async ({ locale }, provide) => {
     const owner = await Account.create({
       displayName: 'Andrés',
-      language: locale.slice(0, 2),
+      language: locale?.slice(0, 2),
     });
     await owner.addPiece(
       {
@@ -86,6 +87,13 @@ async function recordRawResponses(page: Page) {
   return bodies;
 }
 
+/** The names and values of PRIVATE_FIELDS that occur in `bodies`. */
+function findPrivateFields(bodies: string[]) {
+  return Object.entries(PRIVATE_FIELDS)
+    .flat()
+    .filter(text => bodies.some(body => body.includes(text)));
+}
+
 /** The renditions of `owner`'s photo in the preview's file system. */
 async function listCachedRenditions(page: Page, owner: Account) {
   const paths = await page.evaluate(async () => {
@@ -103,12 +111,13 @@ async function listCachedRenditions(page: Page, owner: Account) {
     .sort();
 }
 
-test('a code shows the pieces and photos, and no private field', async ({
+test('a code shows the pieces and photos, with no price paid or other private field on screen or in a response', async ({
   page,
   account,
   owner,
 }) => {
   const code = await shareCollection(owner);
+  const bodies = await recordRawResponses(page);
   await openSharedTab(page, account);
 
   await redeemCode(page, code.toLowerCase());
@@ -119,9 +128,12 @@ test('a code shows the pieces and photos, and no private field', async ({
   for (const text of ['Price paid', '€', ...Object.values(PRIVATE_FIELDS)]) {
     await expect(page.getByText(text).filter({ visible: true })).toHaveCount(0);
   }
+  await page.unrouteAll({ behavior: 'wait' });
+  expect(bodies.join()).toContain('"denomination":"5 pesetas"');
+  expect(findPrivateFields(bodies)).toEqual([]);
 });
 
-test('no raw response to a viewer holds the price paid or another private field', async ({
+test('showing the selling price adds no private field to a response', async ({
   page,
   account,
   owner,
@@ -136,11 +148,8 @@ test('no raw response to a viewer holds the price paid or another private field'
   await expect(getText(page, '€955.00')).toBeVisible();
   await page.unrouteAll({ behavior: 'wait' });
 
-  const rawText = bodies.join('\n');
-  expect(rawText).toContain('"sellingPrice":"955.00"');
-  for (const nameOrValue of Object.entries(PRIVATE_FIELDS).flat()) {
-    expect(rawText).not.toContain(nameOrValue);
-  }
+  expect(bodies.join()).toContain('"sellingPrice":"955.00"');
+  expect(findPrivateFields(bodies)).toEqual([]);
 });
 
 test('an invitation sent from one phone opens the collection on another', async ({
@@ -160,6 +169,20 @@ test('an invitation sent from one phone opens the collection on another', async 
   await redeemCode(secondPage, invitation);
 
   await expect(getButton(secondPage, PIECE_LABEL)).toBeVisible();
+});
+
+test("a new viewer appears in the owner's open list", async ({
+  page,
+  account,
+  owner,
+}) => {
+  const code = await shareCollection(owner);
+  await signIn(page, owner);
+  await pressButton(page, 'Share collection');
+  await expect(getText(page, 'No one yet')).toBeVisible();
+
+  await account.fetchJson('POST', '/share/redeem', { code });
+
   await expect(getText(page, 'Lucía')).toBeVisible();
 });
 
@@ -182,40 +205,40 @@ test("the selling price follows the owner's toggle on an open piece", async ({
   await expect(getText(page, '€955.00')).toHaveCount(0);
 });
 
-test('regenerating ends access and invalidates the old code', async ({
+test('regenerating ends access to a reopened collection and invalidates the old code', async ({
   page,
   secondPage,
   account,
   owner,
 }) => {
   const oldCode = await shareCollection(owner, [account]);
+  await muteLiveEvents(page);
   await openSharedTab(page, account);
-  await expect(getButton(page, COLLECTION_LABEL)).toBeVisible();
+  await pressButton(page, COLLECTION_LABEL);
+  await expect(getButton(page, PIECE_LABEL)).toBeVisible();
+  await pressButton(page, 'Back');
 
   await deactivateCode(secondPage, owner, 'Regenerate');
+  await pressButton(page, COLLECTION_LABEL);
 
-  await expect(getText(page, 'Nothing shared with you yet')).toBeVisible();
+  await expect(getText(page, EXPLANATION)).toBeVisible();
+  await expect(getButton(page, COLLECTION_LABEL)).toHaveCount(0);
   await redeemCode(page, oldCode);
   await expect(page.getByRole('alert')).toHaveText('Code not valid');
 });
 
-test('a collection that is reopened after a missed event closes', async ({
+test("regenerating removes the collection from a viewer's open list", async ({
   page,
   account,
   owner,
 }) => {
   await shareCollection(owner, [account]);
-  await page.routeWebSocket(/\/events$/, () => {});
   await openSharedTab(page, account);
-  await pressButton(page, COLLECTION_LABEL);
-  await expect(getButton(page, PIECE_LABEL)).toBeVisible();
-  await pressButton(page, 'Back');
+  await expect(getButton(page, COLLECTION_LABEL)).toBeVisible();
+
   await owner.fetchJson('POST', '/share/code');
 
-  await pressButton(page, COLLECTION_LABEL);
-
-  await expect(getText(page, EXPLANATION)).toBeVisible();
-  await expect(getButton(page, COLLECTION_LABEL)).toHaveCount(0);
+  await expect(getText(page, 'Nothing shared with you yet')).toBeVisible();
 });
 
 test('revoking closes an open screen with an explanation', async ({

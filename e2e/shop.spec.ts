@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
+import type { ShopItem } from '../src/types/api';
 import { Account, PHOTOS } from './support/Account';
 import {
   choosePhotos,
   getButton,
   getField,
   getText,
+  muteLiveEvents,
   openTab,
   pressButton,
   selectOption,
@@ -32,7 +34,7 @@ async function openItem(page: Page, title: string) {
   await pressButton(page, new RegExp(title));
 }
 
-async function openOrderForm(page: Page, account: Account, items) {
+async function openOrderForm(page: Page, account: Account, items: ShopItem[]) {
   await openShop(page, account);
   for (const { title } of items) {
     await openItem(page, title);
@@ -46,15 +48,6 @@ async function openOrderForm(page: Page, account: Account, items) {
   const formLookup = page.waitForResponse(LOOKUP_URL);
   await pressButton(page, 'Submit order');
   await formLookup;
-}
-
-/** Without live events, only the response to a checkout reveals a change. */
-function muteLiveEvents(page: Page) {
-  return page.routeWebSocket(/\/events$/, () => {});
-}
-
-async function listOrders(buyer: Account) {
-  return (await buyer.fetchJson('GET', '/orders')).orders;
 }
 
 test('an order needs a valid email and then reaches the seller inbox as submitted', async ({
@@ -75,17 +68,28 @@ test('an order needs a valid email and then reaches the seller inbox as submitte
   await getField(page, 'Email').fill('lucia@');
   await pressButton(page, 'Send request');
   await expect(page.getByRole('alert')).toContainText('Enter a valid email');
-  expect(await listOrders(account)).toEqual([]);
+  expect(await account.listOrders()).toEqual([]);
 
   await getField(page, 'Email').fill('lucia@example.com');
   await pressButton(page, 'Send request');
   await expect(getText(page, 'Request sent')).toBeVisible();
-  const orders = await listOrders(account);
+  const orders = await account.listOrders();
   expect(orders).toMatchObject([
     { status: 'submitted', total: '14.50', contactEmail: 'lucia@example.com' },
   ]);
-  await expect(getText(page, `Order #${orders[0].number}`)).toBeVisible();
-  await expect(getText(secondPage, `Order #${orders[0].number}`)).toBeVisible();
+  const orderTitle = `Order #${orders[0]!.number}`;
+  await expect(getText(page, orderTitle)).toBeVisible();
+  // The inbox labels a submitted order "New".
+  await expect(
+    getButton(secondPage, new RegExp(`^${orderTitle} New`)),
+  ).toBeVisible();
+});
+
+test('an order is mailed to its seller', async ({ account }) => {
+  const seller = await createSeller();
+
+  await submitOrder(account, [await addShopItem(seller)]);
+
   await expect.poll(() => listMail(seller.email)).toHaveLength(1);
 });
 
@@ -107,7 +111,7 @@ test('an item that sells out before the submit is flagged and must be removed', 
   await pressButton(page, 'Remove');
   await pressButton(page, 'Send request');
   await expect(getText(page, 'Request sent')).toBeVisible();
-  expect(await listOrders(account)).toMatchObject([
+  expect(await account.listOrders()).toMatchObject([
     { lines: [{ itemId: otherItem.id }] },
   ]);
 });
@@ -126,12 +130,12 @@ test('a changed price is shown and ordered only after it is accepted', async ({
   await expect(
     getText(page, 'The price changed from €10.00 to €12.00.'),
   ).toBeVisible();
-  expect(await listOrders(account)).toEqual([]);
+  expect(await account.listOrders()).toEqual([]);
 
   await pressButton(page, 'Accept');
   await pressButton(page, 'Send request');
   await expect(getText(page, 'Request sent')).toBeVisible();
-  expect(await listOrders(account)).toMatchObject([{ total: '12.00' }]);
+  expect(await account.listOrders()).toMatchObject([{ total: '12.00' }]);
 });
 
 test('a retry after a lost response and a restart returns the first order', async ({
@@ -155,7 +159,7 @@ test('a retry after a lost response and a restart returns the first order', asyn
   await pressButton(page, 'Send again');
 
   await expect(getText(page, 'Request sent')).toBeVisible();
-  expect(await listOrders(account)).toHaveLength(1);
+  expect(await account.listOrders()).toHaveLength(1);
 });
 
 test('cancelling an order puts its item back on sale', async ({

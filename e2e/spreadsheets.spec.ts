@@ -11,22 +11,31 @@ import { expect, test } from './support/fixtures';
 import {
   buildCsvFile,
   chooseSpreadsheet,
+  type InputFile,
   SPREADSHEETS,
 } from './support/spreadsheets';
 
 const IMPORT_BUTTON = /^Import [\d,]+ rows?$/;
 
-async function openMapping(page: Page, account: Account, file) {
+async function openMapping(page: Page, account: Account, file: InputFile) {
   await signIn(page, account);
   await pressButton(page, 'Import a spreadsheet');
   await chooseSpreadsheet(page, 'Choose a file', file);
+}
+
+/** One row, whose price is under a header that the import does not recognise. */
+function buildOutlayFile(price: string) {
+  return buildCsvFile('coins.csv', [
+    'Country;Denomination;Outlay',
+    `Peru;8 reales;${price}`,
+  ]);
 }
 
 function getInvestedTotal(page: Page) {
   return page.getByRole('group', { name: /^Invested/ });
 }
 
-test('an imported file gives a report and the invested total', async ({
+test('the report counts the imported pieces and names the row with a problem', async ({
   page,
   account,
 }) => {
@@ -36,26 +45,43 @@ test('an imported file gives a report and the invested total', async ({
 
   await expect(getText(page, '4 pieces imported')).toBeVisible();
   await expect(getText(page, 'Row 5')).toBeVisible();
-  await pressButton(page, 'View collection');
-  await expect(getInvestedTotal(page)).toContainText('€2,109.90');
 });
 
-test('a corrected column and the answer about its format are applied', async ({
+test('imported prices add up to the invested total', async ({
   page,
   account,
 }) => {
-  await openMapping(
-    page,
-    account,
-    buildCsvFile('coins.csv', [
-      'Country;Denomination;Outlay',
-      'Peru;8 reales;1.250',
-    ]),
-  );
+  await openMapping(page, account, SPREADSHEETS.homemade);
+
+  await pressButton(page, IMPORT_BUTTON);
+  await pressButton(page, 'View collection');
+
+  await expect(getInvestedTotal(page)).toContainText('€2,109.90');
+});
+
+test('a column is imported as the field that the user selects', async ({
+  page,
+  account,
+}) => {
+  await openMapping(page, account, buildOutlayFile('12'));
 
   await pressButton(page, /^Outlay/);
   await selectOption(page, 'Price paid');
   await pressButton(page, IMPORT_BUTTON);
+
+  await expect(getText(page, '1 piece imported')).toBeVisible();
+  expect(await account.listPieces()).toMatchObject([{ pricePaid: '12.00' }]);
+});
+
+test('an ambiguous number is imported in the format that the user selects', async ({
+  page,
+  account,
+}) => {
+  await openMapping(page, account, buildOutlayFile('1.250'));
+  await pressButton(page, /^Outlay/);
+  await selectOption(page, 'Price paid');
+  await pressButton(page, IMPORT_BUTTON);
+
   await selectOption(page, /^1250/);
   await pressButton(page, IMPORT_BUTTON);
 

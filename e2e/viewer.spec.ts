@@ -1,5 +1,10 @@
-import type { Page } from '@playwright/test';
-import { getCenter, type Point, scaleRect } from '../src/utils/geometry';
+import type { Locator, Page } from '@playwright/test';
+import {
+  getCenter,
+  type Point,
+  type Rect,
+  scaleRect,
+} from '../src/utils/geometry';
 import { type Account, PHOTOS } from './support/Account';
 import { getButton, getText, pressButton, signIn } from './support/actions';
 import { expect, test } from './support/fixtures';
@@ -31,6 +36,7 @@ const BANKNOTE_ON_TABLE = `
   <rect x="700" y="900" width="2600" height="1200" fill="tomato"/>`;
 /** Points per photo pixel when the whole pattern is on a portrait screen. */
 const FIT_SCALE = PORTRAIT.width / PATTERN_SIZE.width;
+const LANDSCAPE_FIT_SCALE = LANDSCAPE.height / PATTERN_SIZE.height;
 const FITTED_MARKER_WIDTH = MARKER.width * FIT_SCALE;
 
 test.use({ deviceScaleFactor: PIXEL_RATIO, hasTouch: true });
@@ -48,6 +54,10 @@ async function openTestPattern(page: Page, account: Account) {
   await openViewer(page, account, [photoPath]);
 }
 
+async function getBounds(locator: Locator) {
+  return (await locator.boundingBox())!;
+}
+
 function getLens(page: Page) {
   return page.getByRole('img', { name: 'Magnified detail' });
 }
@@ -59,11 +69,11 @@ async function enableMagnifier(page: Page) {
 
 /** Brightness and contrast are from 0 to 255; the period is in points. */
 async function measureLensLines(page: Page) {
-  const { x, y } = getCenter(await getLens(page).boundingBox());
+  const { x, y } = getCenter(await getBounds(getLens(page)));
   const strip = { x: x - 50, y, width: 100, height: 1 };
   const row = getRowBrightness(await capturePixels(page, strip), 1);
   const lineCount = row.filter(
-    (brightness, index) => brightness < 128 && row[index - 1] >= 128,
+    (brightness, index) => brightness < 128 && (row[index - 1] ?? 0) >= 128,
   ).length;
   return {
     brightness: Math.max(...row),
@@ -73,9 +83,9 @@ async function measureLensLines(page: Page) {
 }
 
 /** The bounds of the red pixels within `clip`, in points of the page. */
-async function locateRedArea(page: Page, clip = page.viewportSize()) {
-  const region = { x: 0, y: 0, ...clip };
-  let pixelBounds;
+async function locateRedArea(page: Page, clip?: Rect) {
+  const region = clip ?? { x: 0, y: 0, ...page.viewportSize()! };
+  let pixelBounds: Rect | null = null;
   await expect(async () => {
     const image = await capturePixels(page, region);
     pixelBounds = findBounds(image, (x, y) => {
@@ -84,8 +94,17 @@ async function locateRedArea(page: Page, clip = page.viewportSize()) {
     });
     expect(pixelBounds).not.toBeNull();
   }).toPass();
-  const bounds = scaleRect(pixelBounds, 1 / PIXEL_RATIO, { x: 0, y: 0 });
+  const bounds = scaleRect(pixelBounds!, 1 / PIXEL_RATIO, { x: 0, y: 0 });
   return { ...bounds, x: region.x + bounds.x, y: region.y + bounds.y };
+}
+
+/** Expects sharp hairlines, 2.5 times as far apart as at `photoScale`. */
+function expectSharpLens(page: Page, photoScale: number) {
+  return expect(async () => {
+    const { contrast, period } = await measureLensLines(page);
+    expect(contrast).toBeGreaterThan(150);
+    expect(period / (LINE_PERIOD * photoScale)).toBeCloseTo(2.5, 1);
+  }).toPass();
 }
 
 function expectNear(actual: number, expected: number) {
@@ -99,7 +118,7 @@ async function expectLensToMagnifyMarker(page: Page) {
   await dragFingers(page, { from: { x: 300, y: 300 }, to: getCenter(marker) });
 
   await expect(async () => {
-    const lens = await getLens(page).boundingBox();
+    const lens = await getBounds(getLens(page));
     const magnifiedMarker = await locateRedArea(page, lens);
     expectNear(magnifiedMarker.width, 2.5 * marker.width);
     expectNear(getCenter(magnifiedMarker).x, getCenter(lens).x);
@@ -108,7 +127,7 @@ async function expectLensToMagnifyMarker(page: Page) {
 }
 
 function getPhotoRect(page: Page) {
-  return page.getByTestId('viewer-full-image').boundingBox();
+  return getBounds(page.getByTestId('viewer-full-image'));
 }
 
 function expectPhotoWidth(page: Page, expectedWidth: number) {
@@ -126,19 +145,18 @@ function pinchOpen(page: Page, { x, y }: Point) {
 }
 
 test.describe('the magnifier', () => {
-  test('resolves the hairlines of a 4000 px photo at 2.5×', async ({
+  test('shows a sharp 2.5× detail of a 4000 px photo, also after a rotation to landscape', async ({
     page,
     account,
   }) => {
     await openTestPattern(page, account);
 
     await enableMagnifier(page);
+    await expectSharpLens(page, FIT_SCALE);
 
-    await expect(async () => {
-      const { contrast, period } = await measureLensLines(page);
-      expect(contrast).toBeGreaterThan(150);
-      expect(period / (LINE_PERIOD * FIT_SCALE)).toBeCloseTo(2.5, 1);
-    }).toPass();
+    await page.setViewportSize(LANDSCAPE);
+    await expectPhotoWidth(page, PATTERN_SIZE.width * LANDSCAPE_FIT_SCALE);
+    await expectSharpLens(page, LANDSCAPE_FIT_SCALE);
   });
 
   test('finds no hairlines when it is served the medium rendition', async ({
@@ -165,7 +183,7 @@ test.describe('the magnifier', () => {
     await expectLensToMagnifyMarker(page);
   });
 
-  test('stays correct on a zoomed photo', async ({ page, account }) => {
+  test('centres the detail on a zoomed photo', async ({ page, account }) => {
     await openTestPattern(page, account);
 
     await page.mouse.dblclick(100, 400);
@@ -174,11 +192,11 @@ test.describe('the magnifier', () => {
     await expectLensToMagnifyMarker(page);
   });
 
-  test('stays correct in landscape', async ({ page, account }) => {
+  test('centres the detail in landscape', async ({ page, account }) => {
     await openTestPattern(page, account);
 
     await page.setViewportSize(LANDSCAPE);
-    await expectPhotoWidth(page, (LANDSCAPE.height * 4) / 3);
+    await expectPhotoWidth(page, PATTERN_SIZE.width * LANDSCAPE_FIT_SCALE);
 
     await expectLensToMagnifyMarker(page);
   });

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { seedDemoPieces } from '../../dev/demo/seedDemoData';
 import { DEMO_PHOTO_DIRECTORY } from '../../dev/stack/paths';
 import { grantSeller } from '../../dev/stack/server';
+import type { Order, Photo, Piece, Session } from '../../src/types/api';
 import { getStack } from './stack';
 
 export const PHOTOS = {
@@ -35,7 +36,7 @@ export class Account {
   static async create({ displayName = 'Lucía', language = 'en' } = {}) {
     const account = new Account();
     const { email, password } = account;
-    const session = await account.fetchJson('POST', '/auth/signup', {
+    const session: Session = await account.fetchJson('POST', '/auth/signup', {
       email,
       password,
       displayName,
@@ -68,7 +69,7 @@ export class Account {
     return text ? JSON.parse(text) : null;
   }
 
-  async addPiece(fields = {}, photoPaths: string[] = []) {
+  async addPiece(fields = {}, photoPaths: string[] = []): Promise<Piece> {
     const id = randomUUID();
     await this.fetchJson('POST', '/pieces', {
       id,
@@ -83,12 +84,13 @@ export class Account {
     return this.fetchJson('GET', `/pieces/${id}`);
   }
 
-  async uploadPhoto(parent: Record<string, string>, photoPath: string) {
+  async uploadPhoto(
+    parent: Record<string, string>,
+    photoPath: string,
+  ): Promise<Photo> {
     const form = new FormData();
-    for (const [name, value] of Object.entries({
-      id: randomUUID(),
-      ...parent,
-    })) {
+    form.append('id', randomUUID());
+    for (const [name, value] of Object.entries(parent)) {
       form.append(name, value);
     }
     form.append('file', new Blob([await readFile(photoPath)]), 'photo.jpg');
@@ -102,8 +104,12 @@ export class Account {
     });
   }
 
-  async listPieces() {
+  async listPieces(): Promise<Piece[]> {
     return (await this.fetchJson('GET', '/pieces')).pieces;
+  }
+
+  async listOrders(): Promise<Order[]> {
+    return (await this.fetchJson('GET', '/orders')).orders;
   }
 
   grantSeller() {

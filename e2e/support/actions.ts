@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import type { Account } from './Account';
 import { getStack } from './stack';
 
 export function getButton(page: Page, name: string | RegExp) {
@@ -32,7 +33,7 @@ export function openApp(page: Page) {
 }
 
 /** Opens the app and signs in through its screens, in either language. */
-export async function signIn(page: Page, { email, password }) {
+export async function signIn(page: Page, { email, password }: Account) {
   const signInLabel = /^(Sign in|Iniciar sesión)$/;
   await openApp(page);
   await pressButton(page, signInLabel);
@@ -65,8 +66,13 @@ export function failRequests(
 
 /** Holds requests that match `url` until the returned function is called. */
 export async function holdRequests(page: Page, url: string | RegExp) {
-  let releaseRequests;
-  const released = new Promise(resolve => (releaseRequests = resolve));
+  let releaseRequests!: () => void;
+  const released = new Promise<void>(resolve => (releaseRequests = resolve));
   await page.route(url, route => released.then(() => route.continue()));
   return releaseRequests;
+}
+
+/** Without live events, only a response tells the app of a change. */
+export function muteLiveEvents(page: Page) {
+  return page.routeWebSocket(/\/events$/, () => {});
 }

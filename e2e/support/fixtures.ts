@@ -34,10 +34,10 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   account: async ({ locale }, provide) =>
-    provide(await Account.create({ language: locale.slice(0, 2) })),
+    provide(await Account.create({ language: locale?.slice(0, 2) })),
   consoleProblems: [
     async ({ context }, provide) => {
-      const problems = [];
+      const problems: string[] = [];
       collectProblems(context, problems);
       await provide(problems);
       expect(problems).toEqual([]);

@@ -4,6 +4,10 @@ import { writeFile } from 'node:fs/promises';
 import { PNG } from 'pngjs';
 import type { Rect, Size } from '../../src/utils/geometry';
 
+function decodeDataUrl(dataUrl: string) {
+  return Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
+}
+
 /** Draws the image at `url` at `size`, or at its own, and encodes it anew. */
 async function convertImage(
   page: Page,
@@ -19,12 +23,12 @@ async function convertImage(
       const { width, height } = options.size ?? image;
       const canvas = document.createElement('canvas');
       Object.assign(canvas, { width, height });
-      canvas.getContext('2d').drawImage(image, 0, 0, width, height);
+      canvas.getContext('2d')!.drawImage(image, 0, 0, width, height);
       return canvas.toDataURL(options.type, 0.95);
     },
     { url, type, size },
   );
-  return Buffer.from(dataUrl.split(',')[1], 'base64');
+  return decodeDataUrl(dataUrl);
 }
 
 /** Renders SVG `shapes` to a JPEG file of `size`, and returns its path. */
@@ -41,6 +45,24 @@ export async function decodeJpeg(page: Page, jpeg: Buffer, size?: Size) {
   return PNG.sync.read(await convertImage(page, url, 'image/png', size));
 }
 
+/** Draws `text` in white on black, in a font that the page has loaded. */
+export async function renderText(page: Page, text: string, fontFamily: string) {
+  const dataUrl = await page.evaluate(
+    options => {
+      const canvas = document.createElement('canvas');
+      Object.assign(canvas, { width: 1000, height: 300 });
+      const context = canvas.getContext('2d')!;
+      context.fillRect(0, 0, canvas.width, canvas.height);
+      context.fillStyle = 'white';
+      context.font = `200px ${options.fontFamily}`;
+      context.fillText(options.text, 20, 220);
+      return canvas.toDataURL();
+    },
+    { text, fontFamily },
+  );
+  return PNG.sync.read(decodeDataUrl(dataUrl));
+}
+
 /** The device pixels of the page, or of `clip`, which is in points. */
 export async function capturePixels(page: Page, clip?: Rect) {
   return PNG.sync.read(await page.screenshot({ clip }));
@@ -48,7 +70,11 @@ export async function capturePixels(page: Page, clip?: Rect) {
 
 export function getColor({ data, width }: PNG, x: number, y: number) {
   const offset = 4 * (y * width + x);
-  return { red: data[offset], green: data[offset + 1], blue: data[offset + 2] };
+  return {
+    red: data[offset]!,
+    green: data[offset + 1]!,
+    blue: data[offset + 2]!,
+  };
 }
 
 export function getBrightness(image: PNG, x: number, y: number) {

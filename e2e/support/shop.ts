@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Order, ShopItem } from '../../src/types/api';
 import { Account } from './Account';
 
 export async function createSeller(options = {}) {
@@ -11,7 +12,7 @@ export async function createSeller(options = {}) {
 }
 
 /** The default title is unique, since all tests share one catalog. */
-export function addShopItem(seller: Account, fields = {}) {
+export function addShopItem(seller: Account, fields = {}): Promise<ShopItem> {
   return seller.fetchJson('POST', '/shop/items', {
     category: 'coin',
     title: createUniqueTitle(),
@@ -27,12 +28,20 @@ export function createUniqueTitle() {
   return `Duro lot${randomUUID().slice(0, 8)}`;
 }
 
-export function updateShopItem(seller: Account, { id }, fields: object) {
+export function updateShopItem(
+  seller: Account,
+  { id }: ShopItem,
+  fields: object,
+) {
   return seller.fetchJson('PATCH', `/shop/items/${id}`, fields);
 }
 
 /** Orders one unit of each of `items`, and returns the first order. */
-export async function submitOrder(buyer: Account, items, fields = {}) {
+export async function submitOrder(
+  buyer: Account,
+  items: ShopItem[],
+  fields = {},
+): Promise<Order> {
   const { orders } = await buyer.fetchJson('POST', '/orders', {
     checkoutId: randomUUID(),
     lines: items.map(({ id, price }) => ({ itemId: id, qty: 1, price })),

@@ -7,6 +7,8 @@ const FIXTURE_DIRECTORY = path.join(
   '../../server/crates/spreadsheets/tests/fixtures',
 );
 
+export type InputFile = Parameters<FileChooser['setFiles']>[0];
+
 export const SPREADSHEETS = {
   homemade: path.join(FIXTURE_DIRECTORY, 'homemade-es.csv'),
   numista: path.join(FIXTURE_DIRECTORY, 'numista.csv'),
@@ -20,7 +22,7 @@ export function buildCsvFile(name: string, lines: string[]) {
 export async function chooseSpreadsheet(
   page: Page,
   buttonName: string,
-  file: Parameters<FileChooser['setFiles']>[0],
+  file: InputFile,
 ) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, buttonName);

@@ -8,7 +8,7 @@ type Stack = Record<
 
 /** The addresses and paths of what startStack has started. */
 export function getStack(): Stack {
-  return JSON.parse(process.env.E2E_STACK);
+  return JSON.parse(process.env.E2E_STACK!);
 }
 
 export function listMail(recipient: string): Mail[] {

@@ -1,15 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ActionBar } from '../../components/ActionBar/ActionBar';
 import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
 import { FooterRow } from '../../components/FooterRow/FooterRow';
-import { Logo } from '../../components/Logo/Logo';
-import { Screen } from '../../components/Screen/Screen';
-import { ScrollContent } from '../../components/ScrollContent/ScrollContent';
+import { GradientHeader } from '../../components/GradientHeader/GradientHeader';
+import { IconButton } from '../../components/IconButton/IconButton';
+import { StatusBarCover } from '../../components/StatusBarCover/StatusBarCover';
 import { Text } from '../../components/Text/Text';
+import { useScrollTracking } from '../../hooks/useScrollTracking';
 import type { useSubmit } from '../../hooks/useZodForm';
+import { FocusedStatusBar } from '../common/FocusedStatusBar';
 import { useStyles } from './styles';
 
 interface Props {
@@ -31,40 +38,56 @@ export function AuthForm({
   secondaryContent,
   children,
 }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { scrollOffset, handleScroll } = useScrollTracking();
   const { submitForm, isSubmitting, errorMessage } = submission;
   return (
-    <Screen
-      onBack={navigation.goBack}
-      footer={
-        <>
-          {errorMessage !== undefined && (
-            <FooterRow>
-              <Banner tone="danger" message={errorMessage} />
-            </FooterRow>
-          )}
-          <Button
-            label={submitLabel}
-            flexGrow={1}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
-        </>
-      }>
-      <ScrollContent>
-        <View style={styles.formHeader}>
+    <KeyboardAvoidingView behavior="padding" style={styles.form}>
+      <FocusedStatusBar background="light" />
+      <Animated.ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        onScroll={handleScroll}>
+        <GradientHeader>
           <View style={styles.formTitleRow}>
-            <Logo size={56} />
-            <Text role="heading" variant="title" style={styles.formTitle}>
+            <IconButton
+              icon={ChevronLeft}
+              label={t('common.back')}
+              variant="gradient"
+              onPress={navigation.goBack}
+            />
+            <Text
+              role="heading"
+              variant="title"
+              color="ink"
+              style={styles.formTitle}>
               {title}
             </Text>
           </View>
-          <Text color="textSecondary">{subtitle}</Text>
+          <Text color="inkSecondary">{subtitle}</Text>
+        </GradientHeader>
+        <View style={styles.formBody}>
+          <Card style={styles.formCard}>{children}</Card>
+          {secondaryContent}
         </View>
-        <Card style={styles.formCard}>{children}</Card>
-        {secondaryContent}
-      </ScrollContent>
-    </Screen>
+      </Animated.ScrollView>
+      <StatusBarCover height={insets.top} scrollOffset={scrollOffset} />
+      <ActionBar>
+        {errorMessage !== undefined && (
+          <FooterRow>
+            <Banner tone="danger" message={errorMessage} />
+          </FooterRow>
+        )}
+        <Button
+          label={submitLabel}
+          flexGrow={1}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      </ActionBar>
+    </KeyboardAvoidingView>
   );
 }

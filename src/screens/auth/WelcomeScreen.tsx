@@ -27,6 +27,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
   const dispatch = useAppDispatch();
   const showError = useShowError();
   const endReason = useAppSelector(state => state.session.endReason);
+  const isSessionExpired = endReason === 'expired';
   const otherLanguage = useLanguage() === 'es' ? 'en' : 'es';
   const freeHeight =
     useWindowDimensions().height -
@@ -62,11 +63,12 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
         )}
         <Button
           label={t('auth.createAccount')}
+          variant={isSessionExpired ? 'secondary' : 'primary'}
           onPress={() => navigation.navigate('SignUp')}
         />
         <Button
           label={t('auth.signIn')}
-          variant="secondary"
+          variant={isSessionExpired ? 'primary' : 'secondary'}
           onPress={() => navigation.navigate('SignIn')}
         />
         <Button

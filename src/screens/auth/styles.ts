@@ -33,8 +33,13 @@ export const useStyles = createStyles(colors => ({
     marginTop: -spacing.xxs,
     maxWidth: 230,
   },
-  formHeader: { gap: spacing.xs },
+  form: { backgroundColor: colors.background, flex: 1 },
   formTitleRow: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
   formTitle: { flex: 1 },
+  formBody: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.md,
+  },
   formCard: { gap: spacing.md },
 }));

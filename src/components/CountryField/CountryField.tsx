@@ -35,7 +35,11 @@ function CountrySheet({
   const typedName = searchText.trim();
   const { issuers, hasExactMatch } = searchIssuers(typedName, language);
 
-  const options: Option<string>[] = issuers.map(issuer => ({
+  const selectedIssuer = typedName ? undefined : findIssuer(value.code);
+  const listedIssuers = selectedIssuer
+    ? [selectedIssuer, ...issuers.filter(issuer => issuer !== selectedIssuer)]
+    : issuers;
+  const options: Option<string>[] = listedIssuers.map(issuer => ({
     value: issuer.code,
     label: issuer.name[language],
     detail: issuer.isFormer ? t('piece.formerIssuer') : undefined,

@@ -10,7 +10,7 @@ import type { TextFieldProps } from '../../components/Field/TextField';
 import { Icon } from '../../components/Icon/Icon';
 import { Text } from '../../components/Text/Text';
 import { Touchable } from '../../components/Touchable/Touchable';
-import { size } from '../../styles';
+import { size, spacing } from '../../styles';
 import type { PieceForm } from './types';
 
 /** In the order that the return key follows. */
@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     justifyContent: 'space-between',
+    marginVertical: -spacing.sm,
     minHeight: size.touchTarget,
   },
 });

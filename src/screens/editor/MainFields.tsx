@@ -84,6 +84,7 @@ export function MainFields({ form, pieceId, suggestedValues }: Props) {
           form={form}
           name="year"
           label={t('piece.fields.year')}
+          placeholder={t('editor.examples.year')}
           suggestionLabel={getSuggestionLabel(year === suggestedValues.year)}
         />
       </FieldRow>

@@ -129,7 +129,7 @@ export function PieceEditor({ draft, isRestored, onAddAnother }: Props) {
             <Button
               label={t('editor.saveAndAddAnother')}
               icon={CopyPlus}
-              variant="secondary"
+              variant="plain"
               isDisabled={isSaving}
               onPress={saveAndContinue.submitForm}
             />

@@ -86,6 +86,11 @@ test('long values', async ({ page, account, t, captureScreen }) => {
   });
   await signIn(page, account);
   await captureScreen('collection-long-values');
+  await pressButton(page, t('insights.title'));
+  await captureScreen('insights-long-values');
+  await scrollBy(page, 3000);
+  await captureScreen('insights-long-values-end');
+  await pressButton(page, t('common.back'));
   await getButton(page, /marks/).click();
   await captureScreen('detail-long-values');
   await account.fetchJson('DELETE', `/pieces/${piece.id}`);

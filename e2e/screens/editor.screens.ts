@@ -74,7 +74,9 @@ test('batch upload', async ({ page, account, t, captureScreen }) => {
   await openTab(page, t('common.tabs.Settings'));
   await pressButton(page, t('batch.title'));
   await captureScreen('batch-empty');
-  await account.addPiece({ aiStatus: 'failed' }, [PHOTOS.coinReverse]);
+  await account.addPiece({ aiStatus: 'failed', year: 1975 }, [
+    PHOTOS.coinReverse,
+  ]);
   const releaseUploads = await holdRequests(page, '**/api/photos');
   await pressButton(page, t('batch.addMore'));
   await choosePhotos(page, [PHOTOS.mexicanCoin, PHOTOS.banknote]);
@@ -85,7 +87,10 @@ test('batch upload', async ({ page, account, t, captureScreen }) => {
   await pressButton(page, t('common.back'));
   await openTab(page, t('common.tabs.Collection'));
   await captureScreen('collection-suggestions');
-  await page.getByTestId('piece-tile').first().click();
+  await pressButton(page, /1975/);
+  await captureScreen('detail-unread');
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('piece.types.coin'));
   await captureScreen('detail-suggestion');
   await pressButton(page, t('common.edit'));
   await captureScreen('editor-edit');

@@ -82,7 +82,7 @@ it('accepts all suggestions at once', async () => {
 it('corrects a suggestion in the editor', async () => {
   const { listServerPieces } = await openReview([buildReadPiece()]);
 
-  await pressButton('Correct');
+  await pressButton('Change');
   await typeText('Year', '1953');
   await pressButton('Save');
 

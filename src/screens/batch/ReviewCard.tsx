@@ -65,12 +65,16 @@ export function ReviewCard({ piece }: { piece: LocalPiece }) {
         </View>
         {status === 'reading' && <ActivityIndicator color={colors.positive} />}
         {isFinished && (
-          <IconButton
-            icon={X}
-            label={t('batch.dismiss')}
-            variant="plain"
-            onPress={() => dispatch(dismissSuggestion(piece)).catch(showError)}
-          />
+          <View style={styles.dismissButton}>
+            <IconButton
+              icon={X}
+              label={t('batch.dismiss')}
+              variant="plain"
+              onPress={() =>
+                dispatch(dismissSuggestion(piece)).catch(showError)
+              }
+            />
+          </View>
         )}
       </View>
       {isFinished && (

@@ -10,5 +10,6 @@ export const styles = StyleSheet.create({
   },
   card: { gap: spacing.sm },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
+  dismissButton: { marginHorizontal: -spacing.sm },
   texts: { flex: 1 },
 });

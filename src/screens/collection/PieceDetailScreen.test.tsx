@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildPhoto } from '../../../test/factories';
 import { advanceFrames, pressButton, renderApp } from '../../../test/renderApp';
 
 it('shows the gain over the price paid', async () => {
@@ -9,6 +10,20 @@ it('shows the gain over the price paid', async () => {
   await pressButton('5 pesetas');
 
   expect(screen.getByText('+45%')).toBeOnTheScreen();
+});
+
+it('offers to fill in a piece whose photo could not be read', async () => {
+  await renderApp({
+    pieces: [
+      { denomination: null, aiStatus: 'failed', photos: [buildPhoto()] },
+    ],
+  });
+
+  await pressButton('Coin');
+
+  expect(
+    screen.getByRole('button', { name: 'Fill in manually' }),
+  ).toBeOnTheScreen();
 });
 
 it('shows the deleted state when another device deletes the piece', async () => {

@@ -32,7 +32,9 @@ export function PieceNotices({ piece }: { piece: LocalPiece }) {
       {reviewStatus === 'reading' && (
         <Banner isLoading tone="positive" message={t('editor.reading')} />
       )}
-      {reviewStatus === 'suggested' && <ReviewCard piece={piece} />}
+      {(reviewStatus === 'suggested' || reviewStatus === 'unread') && (
+        <ReviewCard piece={piece} />
+      )}
     </>
   );
 }

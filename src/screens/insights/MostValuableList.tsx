@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { ListSection } from '../../components/ListSection/ListSection';
-import { Text } from '../../components/Text/Text';
 import { useLanguage } from '../../i18n/useLanguage';
 import { listMostValuable } from '../../utils/insights';
 import { formatPrice } from '../../utils/money';
@@ -25,11 +24,7 @@ export function MostValuableList({ pieces, currency }: MoneyCardProps) {
             leading={<PieceThumbnail piece={piece} size={48} />}
             label={getPieceName(piece, t)}
             description={formatOrigin(piece, language, t)}
-            trailing={
-              <Text weight="bold">
-                {formatPrice(amount, currency, language)}
-              </Text>
-            }
+            value={formatPrice(amount, currency, language)}
             onPress={() =>
               navigation.navigate('PieceDetail', { pieceId: piece.id })
             }

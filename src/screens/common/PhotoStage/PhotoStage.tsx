@@ -11,7 +11,7 @@ import type { DisplayPhoto, PhotoScope } from '../../../types/piece';
 import { CachedPhoto } from '../CachedPhoto';
 import { useStyles } from './styles';
 
-const PHOTO_HEIGHT_FRACTION = 0.31;
+const PHOTO_HEIGHT_FRACTION = 0.3;
 
 export interface PhotoStageProps {
   photos: DisplayPhoto[];

@@ -1,4 +1,4 @@
-import { createStyles, radius, spacing } from '../../../styles';
+import { createStyles, radius, size, spacing } from '../../../styles';
 
 export const useStyles = createStyles(colors => ({
   screen: { backgroundColor: colors.background, flex: 1 },
@@ -14,7 +14,11 @@ export const useStyles = createStyles(colors => ({
     width: '100%',
     zIndex: 1,
   },
-  opaqueTopBar: { backgroundColor: colors.stage },
+  opaqueTopBar: {
+    backgroundColor: colors.stage,
+    borderBottomColor: colors.border,
+    borderBottomWidth: 1,
+  },
   title: { flex: 1 },
   stage: {
     borderBottomLeftRadius: radius.header,
@@ -22,14 +26,14 @@ export const useStyles = createStyles(colors => ({
     overflow: 'hidden',
   },
   page: {
-    paddingBottom: 52,
     paddingHorizontal: spacing.screen,
-    paddingTop: 40,
+    // Keeps the corners of a banknote clear of the buttons.
+    paddingVertical: size.touchTarget + spacing.sm,
   },
   fallback: { alignItems: 'center', justifyContent: 'center' },
   dots: {
     alignSelf: 'center',
-    bottom: spacing.xl,
+    bottom: 26,
     flexDirection: 'row',
     gap: 6,
     position: 'absolute',
@@ -43,7 +47,7 @@ export const useStyles = createStyles(colors => ({
   },
   activeDot: { backgroundColor: colors.accent, opacity: 1, width: 20 },
   zoomButton: {
-    bottom: spacing.sm,
+    bottom: spacing.xs,
     position: 'absolute',
     right: spacing.screen,
   },

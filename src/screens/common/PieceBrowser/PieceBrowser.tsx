@@ -76,7 +76,7 @@ export function PieceBrowser({
   const styles = useStyles();
   const language = useLanguage();
   const { defaultCurrency } = useSession().user;
-  const { columnCount, imageSize } = useGridLayout();
+  const { columnCount, imageSize, emptyStateOffset } = useGridLayout();
   const pinnedBar = usePinnedBar(topInset);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const gridRef = useRef<FlashListRef<DisplayPiece>>(null);
@@ -173,7 +173,7 @@ export function PieceBrowser({
           </View>
         }
         ListEmptyComponent={
-          <View style={!isLoading && styles.emptyGrid}>
+          <View style={!isLoading && { paddingTop: emptyStateOffset }}>
             {renderEmptyGrid()}
           </View>
         }

@@ -10,7 +10,6 @@ export const useStyles = createStyles(colors => ({
   cell: { padding: CELL_PADDING },
   skeletonRow: { flexDirection: 'row' },
   skeletonCell: { flex: 1 },
-  emptyGrid: { paddingTop: '8%' },
   pinnedBar: {
     alignItems: 'center',
     backgroundColor: colors.background,

@@ -16,7 +16,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     width: 34,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, paddingVertical: spacing.xxs },
   labelRow: {
     alignItems: 'center',
     columnGap: spacing.sm,

@@ -148,7 +148,7 @@ describe('without the full file', () => {
     );
 
     expect(
-      screen.getByText("Couldn't load the full-resolution photo."),
+      screen.getByText("Couldn't load the original photo."),
     ).toBeOnTheScreen();
   });
 });

@@ -45,6 +45,11 @@ textarea {
   visibility: hidden;
 }
 
+/* react-native-web ignores `thumbColor` while a Switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}
+
 .photo-picker {
   border: 0;
   border-radius: 16px;

@@ -20,3 +20,13 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
+
+/** Large variants grow less, so that a long word or amount fits one line. */
+export const MAX_FONT_SCALE_BY_VARIANT: Record<TextVariant, number> = {
+  display: 1.2,
+  title: 1.5,
+  heading: 1.7,
+  body: MAX_FONT_SCALE,
+  label: MAX_FONT_SCALE,
+  caption: MAX_FONT_SCALE,
+};

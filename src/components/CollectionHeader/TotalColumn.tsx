@@ -41,11 +41,7 @@ export function TotalColumn({
         {isPrivate && <PrivateMark color="inkSecondary" />}
       </View>
       {mainAmount ? (
-        <Text
-          variant="display"
-          color="ink"
-          maxFontSizeMultiplier={1.2}
-          style={styles.mainAmount}>
+        <Text variant="display" color="ink" style={styles.mainAmount}>
           {mainAmount}
         </Text>
       ) : (

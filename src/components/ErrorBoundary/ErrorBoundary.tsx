@@ -1,16 +1,19 @@
 import { Component, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { ErrorState } from '../EmptyState/ErrorState';
+import { ScrollContent } from '../ScrollContent/ScrollContent';
 import { useStyles } from './styles';
 
 function CrashScreen({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.screen}>
-      <ErrorState message={t('common.crashMessage')} onRetry={onRetry} />
-    </View>
+    <SafeAreaView style={styles.screen}>
+      <ScrollContent>
+        <ErrorState message={t('common.crashMessage')} onRetry={onRetry} />
+      </ScrollContent>
+    </SafeAreaView>
   );
 }
 

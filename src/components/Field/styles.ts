@@ -44,7 +44,7 @@ export const useStyles = createStyles(colors => ({
   },
   inputBeforeControl: { paddingRight: 0 },
   multilineInput: { minHeight: 96, textAlignVertical: 'top' },
-  selectBox: { gap: spacing.xxs, paddingHorizontal: spacing.sm },
+  selectBox: { gap: spacing.xxs, padding: spacing.sm },
   selectValue: { flex: 1 },
   suffix: {
     alignItems: 'center',

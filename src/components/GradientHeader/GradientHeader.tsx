@@ -25,7 +25,6 @@ export function GradientHeader({ title, actions, children }: Props) {
             role="heading"
             variant="display"
             color="ink"
-            maxFontSizeMultiplier={1.2}
             style={styles.title}>
             {title}
           </Text>

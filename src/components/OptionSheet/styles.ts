@@ -13,6 +13,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.sm,
     minHeight: size.button,
+    paddingVertical: spacing.xs,
   },
   label: { flex: 1 },
 });

@@ -1,7 +1,10 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './styles';
+
+/** Seven grades share the 280 points of the narrowest screen. */
+const MIN_SEGMENT_WIDTH = 40;
 
 interface Segment<Value extends string> {
   value: Value;
@@ -26,6 +29,7 @@ export function SegmentedControl<Value extends string>({
   onSelect,
 }: Props<Value>) {
   const styles = useStyles();
+  const minWidth = MIN_SEGMENT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {segments.map(segment => {
@@ -39,6 +43,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onSelect(segment.value)}
             style={[
               styles.segment,
+              { minWidth },
               isSelected && (isSuggested ? styles.suggested : styles.selected),
             ]}>
             <Text

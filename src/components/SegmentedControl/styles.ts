@@ -15,8 +15,6 @@ export const useStyles = createStyles(colors => ({
     flexGrow: 1,
     justifyContent: 'center',
     minHeight: size.touchTarget,
-    // Seven grades share the 280 points of the narrowest screen.
-    minWidth: 40,
   },
   selected: { backgroundColor: colors.surfaceSelected },
   suggested: { backgroundColor: colors.accentTint, borderColor: colors.accent },

@@ -30,12 +30,7 @@ export function ShareCodeCard({ code, onCopy, onSend }: Props) {
           align="center">
           {t('sharing.code.label')}
         </Text>
-        <Text
-          variant="display"
-          color="ink"
-          align="center"
-          maxFontSizeMultiplier={1.5}
-          style={styles.code}>
+        <Text variant="display" color="ink" align="center" style={styles.code}>
           {formatShareCode(code, ' ')}
         </Text>
       </View>

@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   interpolate,
   type SharedValue,
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import { Gradient } from '../Gradient/Gradient';
+import { styles } from './styles';
 
 const FADE_DISTANCE = 16;
 
@@ -31,14 +32,3 @@ export function StatusBarCover({ height, scrollOffset }: Props) {
     </Animated.View>
   );
 }
-
-const styles = StyleSheet.create({
-  cover: {
-    overflow: 'hidden',
-    pointerEvents: 'none',
-    position: 'absolute',
-    width: '100%',
-  },
-  // The proportions of a header, so that the colours match its top edge.
-  gradient: { aspectRatio: 2, width: '100%' },
-});

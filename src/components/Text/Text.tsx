@@ -3,7 +3,7 @@ import {
   type ColorName,
   fontFamilies,
   type FontWeight,
-  MAX_FONT_SCALE,
+  MAX_FONT_SCALE_BY_VARIANT,
   type TextVariant,
   typography,
   useTheme,
@@ -27,7 +27,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant]}
       style={[
         typography[variant],
         weight && { fontFamily: fontFamilies[weight] },

@@ -22,11 +22,11 @@ impl Crop {
     /// clips it to the image. Returns `None` when the clipped crop is empty.
     pub(crate) fn map_to_size(self, source_size: Size, target_size: Size) -> Option<Self> {
         let region = self.to_region().map_to_size(source_size, target_size);
-        let clip = |value: f64, limit: u32| (value.round() as u32).min(limit);
-        let x = clip(region.x, target_size.width);
-        let y = clip(region.y, target_size.height);
-        let width = clip(region.x + region.width, target_size.width) - x;
-        let height = clip(region.y + region.height, target_size.height) - y;
+        let clip_coordinate = |value: f64, limit: u32| (value.round() as u32).min(limit);
+        let x = clip_coordinate(region.x, target_size.width);
+        let y = clip_coordinate(region.y, target_size.height);
+        let width = clip_coordinate(region.x + region.width, target_size.width) - x;
+        let height = clip_coordinate(region.y + region.height, target_size.height) - y;
         (width > 0 && height > 0).then_some(Self {
             shape: self.shape,
             x,

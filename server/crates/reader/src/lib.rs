@@ -5,6 +5,7 @@
 
 pub mod condition;
 mod error;
+mod halving;
 mod lexicon;
 pub mod locate;
 mod ocr;
@@ -14,6 +15,7 @@ mod region;
 mod resolve;
 mod scan;
 mod side;
+mod statistics;
 #[cfg(test)]
 mod test_support;
 

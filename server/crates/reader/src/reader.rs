@@ -6,7 +6,7 @@ use image::RgbImage;
 use crate::condition::estimate_condition;
 use crate::locate::{Outline, locate_coins, locate_piece, rectify_banknote, rectify_coin};
 use crate::ocr::{Detector, Recognizer};
-use crate::resolve::{elect_fields, resolve_fields};
+use crate::resolve::{resolve_fields, select_fields};
 use crate::scan::{COIN_IMAGE_SIZE, Models, Scanner, scan_banknote, scan_coin, scan_whole_image};
 use crate::side::{Shape, Side};
 use crate::{ReaderError, Reading};
@@ -35,8 +35,8 @@ impl OcrReader {
     /// Loads the PP-OCRv4 detector, recogniser and key list from `model_directory`.
     pub fn load(model_directory: &Path) -> Result<Self, ReaderError> {
         let models = Models {
-            detector: Detector::load(model_directory)?,
-            recognizer: Recognizer::load(model_directory)?,
+            detector: Detector::from_directory(model_directory)?,
+            recognizer: Recognizer::from_directory(model_directory)?,
         };
         Ok(Self { models })
     }
@@ -75,7 +75,7 @@ impl OcrReader {
         let detector_edge = photo.width().max(photo.height()).min(max_detector_edge);
         let scanner = Scanner::new(&self.models, photo.clone(), Shape::Unknown);
         let side = rten::thread_pool().run(|| scan_whole_image(scanner, detector_edge))?;
-        Ok(Reading::from_fields(elect_fields(&[side]), language))
+        Ok(Reading::from_fields(select_fields(&[side]), language))
     }
 
     fn scan_side(&self, &View { photo, outline }: &View) -> Result<Side, ReaderError> {

@@ -3,7 +3,7 @@ use exergo_catalog::{Condition, Language, PieceType, find_issuer};
 use crate::lexicon::data::Unit;
 use crate::resolve::Fields;
 
-/// The suggestions for one piece. A field is `None` when the photos do not settle it.
+/// The suggestions for one piece. A field is `None` when the photos do not determine it.
 #[derive(Clone, Debug, Default, PartialEq)]
 pub struct Reading {
     pub piece_type: Option<PieceType>,

@@ -18,9 +18,9 @@ const MAX_STACKED_ANGLE: f32 = 0.6;
 const MAX_MIRROR_ASYMMETRY: f32 = 0.15;
 /// A phrase that is fewer frames from the end of an arc may be part of a longer word.
 const MIN_ARC_MARGIN: usize = 2;
-const CUT_PHRASE_FACTOR: f32 = 0.5;
-const MIN_RIVAL_LENGTH: usize = 4;
-const MAX_RIVAL_HEIGHT_RATIO: f32 = 1.6;
+const TRUNCATED_PHRASE_FACTOR: f32 = 0.5;
+const MIN_SUPERSEDING_LENGTH: usize = 4;
+const MAX_SUPERSEDING_HEIGHT_RATIO: f32 = 1.6;
 
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub enum Shape {
@@ -46,17 +46,19 @@ pub struct Token {
 /// Returns the tokens of the line that was recognised in `region`.
 pub fn extract_tokens(lattice: &Lattice, region: Region) -> Vec<Token> {
     let to_fraction = |frame: usize| frame as f32 / lattice.frames.len() as f32;
-    let convert_match = |PhraseMatch {
-                             phrase,
-                             frames,
-                             confidence,
-                         }| {
+    let convert_match = |phrase_match: PhraseMatch| {
+        let frames = phrase_match.frames;
         let margin = frames.start.min(lattice.frames.len() - frames.end);
-        let may_be_cut = region.baseline != Baseline::Straight && margin < MIN_ARC_MARGIN;
+        let may_be_truncated = region.baseline != Baseline::Straight && margin < MIN_ARC_MARGIN;
+        let factor = if may_be_truncated {
+            TRUNCATED_PHRASE_FACTOR
+        } else {
+            1.0
+        };
         Token {
-            phrase,
+            phrase: phrase_match.phrase,
             region: region.slice_width(to_fraction(frames.start), to_fraction(frames.end)),
-            confidence: confidence * if may_be_cut { CUT_PHRASE_FACTOR } else { 1.0 },
+            confidence: phrase_match.confidence * factor,
         }
     };
     find_phrases(lattice)
@@ -69,19 +71,19 @@ impl Side {
     /// Lowers the confidence of each token that lies within a longer phrase of another line, such as
     /// CENT in a crop of ARGENTINA, or a digit in a legend that was read upside down.
     pub fn discount_overlaps(&self) -> Side {
-        let rivals: Vec<&Token> = self
+        let long_tokens: Vec<&Token> = self
             .tokens
             .iter()
-            .filter(|token| token.phrase.classes.len() >= MIN_RIVAL_LENGTH)
+            .filter(|token| token.phrase.classes.len() >= MIN_SUPERSEDING_LENGTH)
             .collect();
         let discount_token = |token: &Token| {
-            let doubt = rivals
+            let discount = long_tokens
                 .iter()
-                .filter(|rival| rival.supersedes_token(token))
-                .map(|rival| rival.confidence)
+                .filter(|other| other.supersedes_token(token))
+                .map(|other| other.confidence)
                 .fold(0.0, f32::max);
             Token {
-                confidence: token.confidence * (1.0 - doubt),
+                confidence: token.confidence * (1.0 - discount),
                 ..*token
             }
         };
@@ -148,8 +150,8 @@ impl Token {
     fn supersedes_token(&self, other: &Token) -> bool {
         self.phrase.classes.len() > other.phrase.classes.len()
             && self.count_legible_symbols() > other.count_legible_symbols()
-            && other.region.height < MAX_RIVAL_HEIGHT_RATIO * self.region.height
-            && self.region.height < MAX_RIVAL_HEIGHT_RATIO * other.region.height
+            && other.region.height < MAX_SUPERSEDING_HEIGHT_RATIO * self.region.height
+            && self.region.height < MAX_SUPERSEDING_HEIGHT_RATIO * other.region.height
             && self.phrase.meanings != other.phrase.meanings
             && self.region.contains_point(other.region.center)
     }

@@ -34,10 +34,13 @@ pub fn encode_image(image: impl Into<DynamicImage>, format: ImageFormat) -> Vec<
     cursor.into_inner()
 }
 
-pub fn encode_jpeg(image: &RgbImage, configure: impl Fn(&mut Encoder<&mut Vec<u8>>)) -> Vec<u8> {
+pub fn encode_jpeg(
+    image: &RgbImage,
+    configure_encoder: impl Fn(&mut Encoder<&mut Vec<u8>>),
+) -> Vec<u8> {
     let mut bytes = Vec::new();
     let mut encoder = Encoder::new(&mut bytes, 89);
-    configure(&mut encoder);
+    configure_encoder(&mut encoder);
     encoder
         .encode(
             image,

@@ -95,9 +95,9 @@ proptest! {
     })]
 
     #[test]
-    fn truncated_file_is_corrupt(file in select(create_valid_files()), cut: Index) {
+    fn truncated_file_is_corrupt(file in select(create_valid_files()), length_index: Index) {
         const SIGNATURE_LENGTH: usize = 12;
-        let length = SIGNATURE_LENGTH + cut.index(file.len() - SIGNATURE_LENGTH);
+        let length = SIGNATURE_LENGTH + length_index.index(file.len() - SIGNATURE_LENGTH);
 
         prop_assert!(matches!(get_error(&file[..length]), PhotoError::Corrupt(_)));
     }

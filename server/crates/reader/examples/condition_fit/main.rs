@@ -1,7 +1,7 @@
 //! Fits a condition model to graded photos, prints its cross-validated scores and rewrites its
 //! file in `src/condition/`.
 //!
-//!     cargo run -p exergo-reader --example condition_fit -- coin|banknote TRAINING_CSV [HOLDOUT_CSV]
+//!     cargo run --example condition_fit -- coin|banknote TRAINING_CSV [HOLDOUT_CSV]
 //!
 //! Each CSV has the columns `file` (relative to the CSV), `type` and `condition`.
 
@@ -64,9 +64,7 @@ struct Prediction {
 
 impl Prediction {
     fn new(model: &ConditionModel, sample: &Sample) -> Self {
-        let max_grade = (GRADES.len() - 1) as f32;
-        let predict_grade =
-            |features: &Features| model.predict_grade(features).round().clamp(0.0, max_grade);
+        let predict_grade = |features: &Features| model.predict_grade(features).round();
         Self {
             expected_grade: sample.grade,
             grade: predict_grade(&sample.features),
@@ -76,8 +74,8 @@ impl Prediction {
 }
 
 fn print_scores(title: &str, predictions: &[Prediction]) {
-    let compute_mean = |measure: &dyn Fn(&Prediction) -> f32| {
-        predictions.iter().map(measure).sum::<f32>() / predictions.len() as f32
+    let compute_mean = |measure_prediction: &dyn Fn(&Prediction) -> f32| {
+        predictions.iter().map(measure_prediction).sum::<f32>() / predictions.len() as f32
     };
     let format_scores = |get_grade: &dyn Fn(&Prediction) -> f32| {
         let measure_error =

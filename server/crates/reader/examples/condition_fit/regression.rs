@@ -55,9 +55,9 @@ fn measure_validation_error(samples: &[&Sample], gamma: f32, penalty: f32) -> f3
 }
 
 fn fit_kernel_ridge(samples: &[&Sample], gamma: f32, penalty: f32) -> ConditionModel {
-    let count = samples.len();
+    let sample_count = samples.len();
     let rows: Vec<&Features> = samples.iter().map(|sample| &sample.mean_features).collect();
-    let grades = DVector::from_iterator(count, samples.iter().map(|sample| sample.grade));
+    let grades = DVector::from_iterator(sample_count, samples.iter().map(|sample| sample.grade));
     let mut model = ConditionModel {
         mean_grade: grades.mean(),
         gamma,
@@ -80,10 +80,10 @@ fn fit_kernel_ridge(samples: &[&Sample], gamma: f32, penalty: f32) -> ConditionM
                 .collect()
         })
         .collect();
-    let kernel = DMatrix::from_fn(count, count, |row, column| {
+    let kernel = DMatrix::from_fn(sample_count, sample_count, |row, column| {
         model.measure_similarity(&scores[row], &scores[column])
     });
-    let weights = (kernel + DMatrix::identity(count, count) * penalty)
+    let weights = (kernel + DMatrix::identity(sample_count, sample_count) * penalty)
         .cholesky()
         .expect("a regularised kernel matrix is positive definite")
         .solve(&grades.add_scalar(-model.mean_grade));

@@ -14,7 +14,7 @@ use serde::Deserialize;
 pub struct Variant {
     pub name: &'static str,
     gain: f32,
-    /// Gaussian sigma, as a share of the long edge of the photo.
+    /// Gaussian sigma, as a fraction of the long edge of the photo.
     blur: f32,
 }
 

@@ -20,10 +20,10 @@ pub fn get_center_and_shape(outline: &Outline) -> (Vector2<f32>, Matrix2<f32>) {
             [coin.major_radius, coin.minor_radius],
             coin.angle,
         ),
-        Outline::Banknote(note) => (
-            [note.center_x, note.center_y],
-            [note.width / 2.0, note.height / 2.0],
-            note.angle,
+        Outline::Banknote(banknote) => (
+            [banknote.center_x, banknote.center_y],
+            [banknote.width / 2.0, banknote.height / 2.0],
+            banknote.angle,
         ),
     };
     (

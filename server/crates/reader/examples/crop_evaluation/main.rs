@@ -1,7 +1,7 @@
 //! Counts the outlines and crops of labelled photos, as they are and composed on varied surfaces,
 //! and writes a contact sheet for each group.
 //!
-//!     cargo run -p exergo-reader --example crop_evaluation -- LABELS_CSV OUTPUT_DIRECTORY [SPLIT]
+//!     cargo run --example crop_evaluation -- LABELS_CSV OUTPUT_DIRECTORY [SPLIT]
 //!
 //! The CSV has the columns `file` (relative to the CSV) and `type`, and optionally `split`.
 

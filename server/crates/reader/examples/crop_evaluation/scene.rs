@@ -41,27 +41,33 @@ pub struct Scene {
 
 /// Places `piece` rotated, tilted and with a shadow on an unevenly lit `surface`.
 pub fn compose_scene(piece: &RgbImage, is_coin: bool, surface: Surface, seed: u32) -> Scene {
-    let draw =
+    let sample_range =
         |stream: i32, low: f32, high: f32| low + (high - low) * hash_to_unit(stream, -1, seed);
     let half_width = if is_coin {
-        draw(0, 80.0, 350.0)
+        sample_range(0, 80.0, 350.0)
     } else {
-        draw(0, 250.0, 500.0)
+        sample_range(0, 250.0, 500.0)
     };
     let half_size = Point::new(
         half_width,
         half_width * piece.height() as f32 / piece.width() as f32,
     );
-    let tilt = Rotation2::new(draw(1, 0.0, PI)) * Matrix2::new(1.0, 0.0, 0.0, draw(2, 0.86, 1.0));
-    let shape = tilt * Rotation2::new(draw(3, 0.0, TAU)) * Matrix2::from_diagonal(&half_size);
+    let tilt = Rotation2::new(sample_range(1, 0.0, PI))
+        * Matrix2::new(1.0, 0.0, 0.0, sample_range(2, 0.86, 1.0));
+    let shape =
+        tilt * Rotation2::new(sample_range(3, 0.0, TAU)) * Matrix2::from_diagonal(&half_size);
     let margin = half_size.norm();
     let center = Point::new(
-        draw(4, margin, SCENE_WIDTH as f32 - margin),
-        draw(5, margin, SCENE_HEIGHT as f32 - margin),
+        sample_range(4, margin, SCENE_WIDTH as f32 - margin),
+        sample_range(5, margin, SCENE_HEIGHT as f32 - margin),
     );
-    let light_direction = Rotation2::new(draw(6, 0.0, TAU)) * Point::x();
-    let shadow_length = if is_coin { draw(7, 0.03, 0.12) } else { 0.01 };
-    let surface_rotation = Rotation2::new(draw(8, 0.0, PI));
+    let light_direction = Rotation2::new(sample_range(6, 0.0, TAU)) * Point::x();
+    let shadow_length = if is_coin {
+        sample_range(7, 0.03, 0.12)
+    } else {
+        0.01
+    };
+    let surface_rotation = Rotation2::new(sample_range(8, 0.0, PI));
 
     let region = Region {
         x: 0.0,
@@ -104,20 +110,21 @@ pub fn compose_scene(piece: &RgbImage, is_coin: bool, surface: Surface, seed: u3
 }
 
 fn paint_surface(surface: Surface, point: Point, seed: u32) -> Color {
-    let noise =
+    let sample_texture =
         |length_x: f32, length_y: f32| sample_noise(point.x / length_x, point.y / length_y, seed);
     match surface {
         Surface::Wood => {
             Color::new(170.0, 120.0, 75.0)
-                * (0.6 + 0.4 * noise(500.0, 30.0) + 0.3 * noise(150.0, 5.0))
+                * (0.6 + 0.4 * sample_texture(500.0, 30.0) + 0.3 * sample_texture(150.0, 5.0))
         }
         Surface::Paper => Color::new(238.0, 235.0, 228.0),
         Surface::Fabric => {
-            Color::new(40.0, 50.0, 85.0) * (0.5 + 0.7 * noise(3.0, 3.0) + 0.3 * noise(200.0, 120.0))
+            Color::new(40.0, 50.0, 85.0)
+                * (0.5 + 0.7 * sample_texture(3.0, 3.0) + 0.3 * sample_texture(200.0, 120.0))
         }
         Surface::Granite => {
             Color::new(150.0, 142.0, 135.0)
-                * (0.4 + 0.7 * noise(7.0, 7.0) + 0.4 * noise(25.0, 25.0))
+                * (0.4 + 0.7 * sample_texture(7.0, 7.0) + 0.4 * sample_texture(25.0, 25.0))
         }
         Surface::Tiles => {
             let is_joint = point
@@ -125,7 +132,9 @@ fn paint_surface(surface: Surface, point: Point, seed: u32) -> Color {
                 .any(|value| (value + 130.0).rem_euclid(520.0) < 12.0);
             Color::new(205.0, 195.0, 175.0) * if is_joint { 0.6 } else { 1.0 }
         }
-        Surface::GreyDesk => Color::new(135.0, 135.0, 132.0) * (0.95 + 0.1 * noise(90.0, 90.0)),
+        Surface::GreyDesk => {
+            Color::new(135.0, 135.0, 132.0) * (0.95 + 0.1 * sample_texture(90.0, 90.0))
+        }
     }
 }
 

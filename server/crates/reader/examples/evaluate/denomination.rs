@@ -25,7 +25,7 @@ static UNIT_NAMES: LazyLock<Vec<UnitNames>> = LazyLock::new(|| {
 const CENTS_PER_UNIT: [(&str, f64); 3] = [("dollar", 100.0), ("dime", 10.0), ("cent", 1.0)];
 
 impl Denomination {
-    pub fn parse(text: &str) -> Option<Self> {
+    pub fn from_text(text: &str) -> Option<Self> {
         let (number, unit) = text.split_once(' ').unwrap_or((text, ""));
         let value = match number {
             "1/10" => 0.1,
@@ -41,15 +41,15 @@ impl Denomination {
     }
 
     pub fn matches_value(&self, value: f64, unit: &str) -> bool {
-        self.value == value || self.has_equal_worth(value, unit)
+        self.value == value || self.has_equal_amount(value, unit)
     }
 
     pub fn matches_value_and_unit(&self, value: f64, unit: &str) -> bool {
-        (self.value == value && self.has_unit(unit)) || self.has_equal_worth(value, unit)
+        (self.value == value && self.has_unit(unit)) || self.has_equal_amount(value, unit)
     }
 
     /// 25 cents equals ¼ dollar.
-    fn has_equal_worth(&self, value: f64, unit: &str) -> bool {
+    fn has_equal_amount(&self, value: f64, unit: &str) -> bool {
         let actual = CENTS_PER_UNIT.iter().find(|(name, _)| self.has_unit(name));
         let expected = CENTS_PER_UNIT.iter().find(|(name, _)| *name == unit);
         actual

@@ -18,7 +18,7 @@ use exergo_reader::{MAX_INPUT_EDGE, OcrReader};
 use image::codecs::jpeg::JpegEncoder;
 
 use labels::read_labels;
-use scene::place_on_table;
+use scene::compose_table_scene;
 use scores::Scores;
 
 const PHONE_PHOTO_EDGE: u32 = 4000;
@@ -108,7 +108,7 @@ fn render_scene(original: Vec<u8>, scene: Scene, seed: u64) -> anyhow::Result<Ve
         Scene::Table => MAX_INPUT_EDGE,
         Scene::Phone => PHONE_PHOTO_EDGE,
     };
-    let image = place_on_table(&decode_photo(&original, width)?, width, seed);
+    let image = compose_table_scene(&decode_photo(&original, width)?, width, seed);
     let mut bytes = Vec::new();
     JpegEncoder::new_with_quality(&mut bytes, SCENE_JPEG_QUALITY).encode_image(&image)?;
     Ok(bytes)

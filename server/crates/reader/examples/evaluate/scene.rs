@@ -17,7 +17,7 @@ const CENTER_OFFSETS: Range<f32> = -0.04..0.04;
 const WOOD_COLOR: [f32; 3] = [150.0, 112.0, 78.0];
 
 /// Returns a 4:3 scene that is `width` pixels wide. The same `seed` gives the same layout.
-pub fn place_on_table(photo: &RgbImage, width: u32, seed: u64) -> RgbImage {
+pub fn compose_table_scene(photo: &RgbImage, width: u32, seed: u64) -> RgbImage {
     let mut random = StdRng::seed_from_u64(seed);
     let height = width * 3 / 4;
     let outline = locate_piece(photo);

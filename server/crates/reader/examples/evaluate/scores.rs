@@ -68,7 +68,7 @@ impl Scores {
         let denomination = reading
             .denomination
             .as_deref()
-            .and_then(Denomination::parse);
+            .and_then(Denomination::from_text);
         let unit = label.unit.as_deref().unwrap_or_default();
         let is_value_correct = |value| {
             denomination

@@ -9,16 +9,16 @@ use super::plane::{
     EPSILON, MIN_LIGHTNESS, Plane, compute_lightness, compute_logarithm, extract_plane,
     split_into_bands,
 };
-use crate::locate::statistics::{compute_mean, compute_quantile};
 use crate::locate::{RotatedRectangle, rectify_banknote};
+use crate::statistics::{compute_mean, compute_quantile};
 
 const BANKNOTE_WIDTH: u32 = 560;
 const MIN_HEIGHT: u32 = 100;
 const WRINKLE_SIGMAS: [f32; 3] = [1.0, 2.0, 4.0];
 const TILE_SIZE: u32 = 14;
-/// Share of the tiles, flattest first, that counts as blank paper.
-const BLANK_SHARE: f32 = 0.125;
-/// Where the centre fold lies, as shares of the width.
+/// Fraction of the tiles, flattest first, that counts as blank paper.
+const BLANK_FRACTION: f32 = 0.125;
+/// Where the centre fold lies, as fractions of the width.
 const FOLD_ZONE: Range<f32> = 0.47..0.53;
 /// Distance from the edge of the paper at which its margin is sampled, in pixels.
 const MARGIN_INSET: u32 = 3;
@@ -45,7 +45,7 @@ pub fn measure_banknote_features(
     {
         let roughness = average_tiles(band, |x, y| band[(x, y)][0].abs());
         let ridges = detect_vertical_ridges(&lightness, sigma);
-        let blank_roughness = compute_quantile(&mut roughness.clone(), BLANK_SHARE / 2.0);
+        let blank_roughness = compute_quantile(&mut roughness.clone(), BLANK_FRACTION / 2.0);
         features.insert(
             format!("soiling_{sigma}px"),
             compute_logarithm(blank_roughness),
@@ -64,8 +64,8 @@ pub fn measure_banknote_features(
     Some(features)
 }
 
-/// Returns the share of the curvature that is horizontal: near 1 on a dark vertical line, near -1
-/// on a light one, whatever its contrast.
+/// Returns the fraction of the curvature that is horizontal: near 1 on a dark vertical line, near
+/// -1 on a light one, whatever its contrast.
 fn detect_vertical_ridges(lightness: &Plane, sigma: f32) -> Plane {
     let blurred = imageops::blur(lightness, sigma);
     let (width, height) = blurred.dimensions();
@@ -90,7 +90,7 @@ fn measure_wrinkles(ridges: &Plane, roughness: &[f32], sigma: f32) -> f32 {
         )
         .abs()
     });
-    let max_roughness = compute_quantile(&mut roughness.to_vec(), BLANK_SHARE);
+    let max_roughness = compute_quantile(&mut roughness.to_vec(), BLANK_FRACTION);
     let blank_tiles = coherences
         .into_iter()
         .zip(roughness)
@@ -105,7 +105,7 @@ fn measure_wrinkles(ridges: &Plane, roughness: &[f32], sigma: f32) -> f32 {
 /// The strength of a vertical line near the centre, in the third of the height where it is weakest.
 fn measure_center_fold(ridges: &Plane) -> f32 {
     let [start, end] =
-        [FOLD_ZONE.start, FOLD_ZONE.end].map(|share| (share * ridges.width() as f32) as u32);
+        [FOLD_ZONE.start, FOLD_ZONE.end].map(|fraction| (fraction * ridges.width() as f32) as u32);
     let third_height = ridges.height() / 3;
     let measure_third = |index: u32| {
         let rows = index * third_height..(index + 1) * third_height;
@@ -146,11 +146,11 @@ fn measure_corner_wear(lightness: &Plane) -> f32 {
         ]
         .map(|position| lightness[position][0])
     };
-    let (tips, papers) = (read_corners(0), read_corners(2 * MARGIN_INSET));
+    let (tip_lightness, paper_lightness) = (read_corners(0), read_corners(2 * MARGIN_INSET));
     let mean_lightness = compute_mean(lightness);
-    compute_mean(
-        &[0, 1, 2, 3].map(|corner| ((tips[corner] - papers[corner]).abs() / mean_lightness).sqrt()),
-    )
+    compute_mean(&[0, 1, 2, 3].map(|corner| {
+        ((tip_lightness[corner] - paper_lightness[corner]).abs() / mean_lightness).sqrt()
+    }))
 }
 
 /// Returns the mean of `measure_pixel` over each whole tile of `plane`.

@@ -10,15 +10,15 @@ use super::plane::{
     EPSILON, MIN_LIGHTNESS, Plane, compute_lightness, compute_logarithm, compute_redness,
     compute_yellowness, extract_plane, split_into_bands,
 };
-use crate::locate::statistics::{compute_mean, compute_quantile};
 use crate::locate::{Ellipse, rectify_coin};
+use crate::statistics::{compute_mean, compute_quantile};
 
 const COIN_SIZE: u32 = 320;
 const MIN_DIAMETER: f32 = 120.0;
 const RELIEF_SIGMAS: [f32; 4] = [1.0, 2.0, 4.0, 8.0];
 const COLOR_SIGMAS: [f32; 2] = [2.0, 8.0];
 
-// Zones, as shares of the radius. The face ends short of the rim to exclude the background.
+// Zones, as fractions of the radius. The face ends short of the rim to exclude the background.
 const FACE: Range<f32> = 0.0..0.93;
 const CENTER: Range<f32> = 0.0..0.62;
 const LEGEND: Range<f32> = 0.62..0.93;
@@ -83,12 +83,12 @@ fn add_relief_features(features: &mut Features, prefix: &str, contrasts: &[f32])
     let median = compute_logarithm(compute_quantile(&mut amplitudes, 0.6));
     let relief = compute_logarithm(compute_quantile(&mut amplitudes, 0.95));
     let mut signed_contrasts = contrasts.to_vec();
-    let glints = compute_logarithm(compute_quantile(&mut signed_contrasts, 0.98).abs());
+    let highlights = compute_logarithm(compute_quantile(&mut signed_contrasts, 0.98).abs());
     let recesses = compute_logarithm(compute_quantile(&mut signed_contrasts, 0.02).abs());
     features.insert(format!("{prefix}_contrast"), median);
     features.insert(format!("{prefix}_field_roughness"), field - median);
     features.insert(format!("{prefix}_relief"), relief - median);
-    features.insert(format!("{prefix}_skew"), glints - recesses);
+    features.insert(format!("{prefix}_skew"), highlights - recesses);
 }
 
 fn add_color_features(
@@ -124,8 +124,8 @@ fn compute_mean_product(first: &[f32], second: &[f32]) -> f32 {
 }
 
 /// Returns one channel of `coin` and its median, which also replaces the background.
-fn extract_face(coin: &RgbImage, convert: fn([f32; 3]) -> f32) -> (Plane, f32) {
-    let mut plane = extract_plane(coin, convert);
+fn extract_face(coin: &RgbImage, convert_pixel: fn([f32; 3]) -> f32) -> (Plane, f32) {
+    let mut plane = extract_plane(coin, convert_pixel);
     let median = compute_quantile(&mut collect_zone(&plane, FACE), 0.5);
     for (x, y, pixel) in plane.enumerate_pixels_mut() {
         if measure_radius(x, y) > BACKGROUND_RADIUS {

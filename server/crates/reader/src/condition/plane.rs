@@ -8,10 +8,10 @@ pub(super) const EPSILON: f32 = 0.001;
 /// One channel of floating-point samples.
 pub(super) type Plane = ImageBuffer<Luma<f32>, Vec<f32>>;
 
-/// Applies `convert` to the red, green and blue of each pixel, each from 0 to 1.
-pub(super) fn extract_plane(image: &RgbImage, convert: impl Fn([f32; 3]) -> f32) -> Plane {
+/// Applies `convert_pixel` to the red, green and blue of each pixel, each from 0 to 1.
+pub(super) fn extract_plane(image: &RgbImage, convert_pixel: impl Fn([f32; 3]) -> f32) -> Plane {
     Plane::from_fn(image.width(), image.height(), |x, y| {
-        Luma([convert(
+        Luma([convert_pixel(
             image
                 .get_pixel(x, y)
                 .0

@@ -22,10 +22,10 @@ static CONFUSED_CLASSES: LazyLock<Vec<(Class, Class, f32)>> = LazyLock::new(|| {
         |symbol| classify_character(symbol).expect("CONFUSIONS holds symbols of the alphabet");
     CONFUSIONS
         .iter()
-        .flat_map(|&(symbol, outputs, share)| {
+        .flat_map(|&(symbol, outputs, fraction)| {
             outputs
                 .chars()
-                .map(move |output| (get_class(symbol), get_class(output), share))
+                .map(move |output| (get_class(symbol), get_class(output), fraction))
         })
         .collect()
 });
@@ -105,8 +105,8 @@ impl CostTable {
         };
         for frame in frames {
             let mut probabilities = *frame;
-            for &(class, output, share) in CONFUSED_CLASSES.iter() {
-                probabilities[class] += share * frame[output];
+            for &(class, output, fraction) in CONFUSED_CLASSES.iter() {
+                probabilities[class] += fraction * frame[output];
             }
             for (costs, probability) in table.symbol_costs.iter_mut().zip(probabilities) {
                 costs.push(to_cost(probability));

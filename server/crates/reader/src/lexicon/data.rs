@@ -111,7 +111,7 @@ impl Unit {
         self.part_of.as_ref() == Some(&other.id)
     }
 
-    pub fn is_counted_in(&self, language: &str) -> bool {
+    pub fn accepts_number_language(&self, language: &str) -> bool {
         self.languages.iter().any(|own| own == language)
             || (self.languages.is_empty() && language == "en")
     }

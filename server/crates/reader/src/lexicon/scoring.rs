@@ -36,7 +36,7 @@ pub struct PhraseMatch {
 /// Returns the phrases that may be in a line, competing readings of the same frames included.
 pub fn find_phrases(lattice: &Lattice) -> Vec<PhraseMatch> {
     let alignments = align_phrases(&lattice.frames);
-    let clear_words: Vec<&Alignment> = alignments
+    let legible_words: Vec<&Alignment> = alignments
         .iter()
         .filter(|alignment| {
             alignment.phrase.get_numeral().is_none()
@@ -46,7 +46,7 @@ pub fn find_phrases(lattice: &Lattice) -> Vec<PhraseMatch> {
     let candidates: Vec<(&Alignment, f64)> = alignments
         .iter()
         .filter_map(|alignment| {
-            let neighbors = list_neighbors(&alignment.frames, &lattice.characters, &clear_words);
+            let neighbors = list_neighbors(&alignment.frames, &lattice.characters, &legible_words);
             let score = score_alignment(alignment, &neighbors);
             (score >= MIN_SCORE).then(|| (alignment, f64::from(score).exp()))
         })
@@ -154,19 +154,19 @@ fn get_max_probability(phrase: &Phrase) -> f32 {
 }
 
 /// Returns the characters directly before and after `frames`, except one that ends or starts one of
-/// `clear_words`, since the recogniser often omits the space between words.
+/// `legible_words`, since the recogniser often omits the space between words.
 fn list_neighbors<'a>(
     frames: &Range<usize>,
     characters: &'a [Character],
-    clear_words: &[&Alignment],
+    legible_words: &[&Alignment],
 ) -> Vec<&'a Character> {
     let ends_word = |character: &Character| {
-        clear_words
+        legible_words
             .iter()
             .any(|word| character.frames.contains(&(word.frames.end - 1)))
     };
     let starts_word = |character: &Character| {
-        clear_words
+        legible_words
             .iter()
             .any(|word| character.frames.contains(&word.frames.start))
     };

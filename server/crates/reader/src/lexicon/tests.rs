@@ -10,8 +10,8 @@ use crate::test_support::{build_frame, build_frames, create_seeded_config};
 fn list_likely_phrases(frames: Vec<Frame>) -> Vec<&'static str> {
     find_phrases(&Lattice::new(frames))
         .into_iter()
-        .filter(|found| found.confidence > 0.5)
-        .map(|found| found.phrase.text.as_str())
+        .filter(|phrase_match| phrase_match.confidence > 0.5)
+        .map(|phrase_match| phrase_match.phrase.text.as_str())
         .collect()
 }
 
@@ -33,8 +33,8 @@ fn long_word_is_found_despite_a_misread_letter() {
 
 #[test]
 fn second_best_letter_completes_a_short_word() {
-    let doubtful_letter = vec![build_frame(&[('X', 0.6), ('U', 0.4)])];
-    let frames = [build_frames("C"), doubtful_letter, build_frames("BA")].concat();
+    let ambiguous_letter = vec![build_frame(&[('X', 0.6), ('U', 0.4)])];
+    let frames = [build_frames("C"), ambiguous_letter, build_frames("BA")].concat();
 
     assert_eq!(list_likely_phrases(frames), ["CUBA"]);
 }
@@ -110,8 +110,8 @@ proptest! {
 
     #[test]
     fn confidence_is_a_probability_for_any_text(text in "[A-Z0-9 $/]{0,60}") {
-        for found in find_phrases(&Lattice::new(build_frames(&text))) {
-            prop_assert!((0.0..=1.0).contains(&found.confidence));
+        for phrase_match in find_phrases(&Lattice::new(build_frames(&text))) {
+            prop_assert!((0.0..=1.0).contains(&phrase_match.confidence));
         }
     }
 }

@@ -8,12 +8,12 @@ use super::hough_lines::{Line, propose_lines};
 
 /// Long side over short side, with an allowance for foreshortening.
 const ASPECT_RATIOS: RangeInclusive<f32> = 1.25..=3.2;
-/// Shortest side, as a share of the long edge of the photo.
-const MIN_SIDE_SHARE: f32 = 0.1;
+/// Shortest side, as a fraction of the long edge of the photo.
+const MIN_SIDE_FRACTION: f32 = 0.1;
 /// Sine of the largest deviation of opposite sides from parallel, and of adjacent sides from
 /// perpendicular, under perspective.
 const MAX_SKEW: f32 = 0.26;
-/// The share of each side that must lie on an edge.
+/// The fraction of each side that must lie on an edge.
 const MIN_SIDE_SUPPORT: f32 = 0.55;
 /// Score lost per pixel of a side that lies on no edge; a pixel on an edge gains 1.
 const GAP_PENALTY: f32 = 2.0;
@@ -45,7 +45,7 @@ fn iter_pairs<T>(items: &[T]) -> impl Iterator<Item = [&T; 2]> {
 /// Returns the score of the quadrilateral with consecutive `sides`, and its enclosing rectangle in
 /// photo pixels. Returns `None` when it cannot be a banknote.
 fn score_quadrilateral(map: &EdgeMap, sides: [&Line; 4]) -> Option<(f32, RotatedRectangle)> {
-    let min_length = MIN_SIDE_SHARE * map.width.max(map.height) as f32;
+    let min_length = MIN_SIDE_FRACTION * map.width.max(map.height) as f32;
     let corners = [0, 1, 2, 3].map(|index| sides[index].intersect_line(sides[(index + 3) % 4]));
     let score = (0..4)
         .map(|index| {

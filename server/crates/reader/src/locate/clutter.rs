@@ -1,14 +1,14 @@
 //! A piece on a table has most of the strong edges of its photo. A seal or a panel printed on a
-//! banknote competes with the rest of the design.
+//! banknote has fewer than the rest of the design.
 
 use super::edges::EdgeMap;
 use super::geometry::{Outline, RotatedRectangle};
-use super::statistics::compute_quantile;
+use crate::statistics::compute_quantile;
 
 /// Minimum pixels across the piece. So coarse a map blurs away wood grain and fabric.
 const MIN_PIECE_RESOLUTION: f32 = 18.0;
-/// An edge is strong from this share of the typical magnitude along the outline.
-const STRONG_EDGE_SHARE: f32 = 0.7;
+/// An edge is strong from this fraction of the typical magnitude along the outline.
+const STRONG_EDGE_FRACTION: f32 = 0.7;
 /// How far the gradient of an outline spreads, in pixels of the edge map.
 const EDGE_SPREAD: f32 = 2.0;
 
@@ -43,7 +43,7 @@ pub(super) fn measure_clutter(
         }
     }
 
-    let min_magnitude = STRONG_EDGE_SHARE * compute_quantile(&mut on_outline, 0.7);
+    let min_magnitude = STRONG_EDGE_FRACTION * compute_quantile(&mut on_outline, 0.7);
     let count_strong = |magnitudes: &[f32]| {
         magnitudes
             .iter()

@@ -3,11 +3,11 @@ use std::ops::Range;
 use super::edges::EdgeMap;
 use super::geometry::Ellipse;
 use super::hough_circles::propose_circles;
-use super::nested_rims::{is_concentric, is_misfit_of, is_plate_under};
+use super::nested_rims::{is_concentric, is_plate_under, is_spurious_fit_of};
 use super::pyramid::Pyramid;
-use super::rim_fit::{CERTAIN_SUPPORT, Rim, fit_rim};
+use super::rim_fit::{HIGH_SUPPORT, Rim, fit_rim};
 
-/// Sampling steps, as a share of the radius. The coarse one tolerates a polygonal rim.
+/// Sampling steps, as a fraction of the radius. The coarse one tolerates a polygonal rim.
 const SCALLOPED_STEP: f32 = 1.0 / 8.0;
 const COARSE_STEP: f32 = 1.0 / 36.0;
 const FINE_STEP: f32 = 1.0 / 100.0;
@@ -28,15 +28,15 @@ const MIN_OUTER_SUPPORT: f32 = 0.6;
 const MIN_AXIS_RATIO: f32 = 0.65;
 /// Steps outwards over a bead circle and the raised border. Further rings belong to a holder.
 const MAX_RING_COUNT: usize = 2;
-/// Smallest coin, as a share of the short edge of the photo.
-const MIN_DIAMETER_SHARE: f32 = 0.07;
-/// A round object with a smaller share of the radius of the largest one is not a second coin.
+/// Smallest coin, as a fraction of the short edge of the photo.
+const MIN_DIAMETER_FRACTION: f32 = 0.07;
+/// A round object with a smaller fraction of the radius of the largest one is not a second coin.
 const MIN_RELATIVE_RADIUS: f32 = 0.5;
 
 /// Returns the outer rims of the round objects in the photo, largest first.
 pub(super) fn find_rims(pyramid: &Pyramid, edge_maps: &[EdgeMap]) -> Vec<Rim> {
     let center = pyramid.size / 2.0;
-    let mut circles = propose_circles(edge_maps, MIN_DIAMETER_SHARE * center.min());
+    let mut circles = propose_circles(edge_maps, MIN_DIAMETER_FRACTION * center.min());
     // A tightly cropped coin has too little background around it to collect votes.
     circles.push(Ellipse::from_circle(center.x, center.y, center.min()));
 
@@ -63,7 +63,7 @@ pub(super) fn find_rims(pyramid: &Pyramid, edge_maps: &[EdgeMap]) -> Vec<Rim> {
             .iter()
             .any(|outer| outer.ellipse.measure_distance(rim.ellipse.center()) < 0.0);
         let is_superseded_by =
-            |other| is_misfit_of(rim, other) || is_plate_under(edge_maps, rim, other);
+            |other| is_spurious_fit_of(rim, other) || is_plate_under(edge_maps, rim, other);
         if rim.ellipse.major_radius >= min_radius
             && !is_nested
             && !coarse_rims.iter().any(is_superseded_by)
@@ -104,7 +104,7 @@ fn refine_to_outer_edge(pyramid: &Pyramid, inner_rim: Rim) -> Rim {
             .filter(|ring| is_plausible(ring, MIN_OUTER_SUPPORT))
     };
     let coarse_rim = fit_ring(&inner_rim, BIMETALLIC_RING_RADII, COARSE_STEP)
-        .filter(|ring| ring.support >= CERTAIN_SUPPORT || is_concentric(ring, &inner_rim))
+        .filter(|ring| ring.support >= HIGH_SUPPORT || is_concentric(ring, &inner_rim))
         .unwrap_or(inner_rim);
     let mut rim = fit_ring(&coarse_rim, FINE_FIT_RADII, FINE_STEP).unwrap_or(coarse_rim);
     for _ in 0..MAX_RING_COUNT {

@@ -9,12 +9,12 @@ use super::roundness::has_protruding_corners;
 
 /// A wrong crop hides the piece, so a disc needs more edge support than an outline.
 const MIN_DISC_SUPPORT: f32 = 0.8;
-/// How far a disc may extend past the photo, as a share of its radius.
+/// How far a disc may extend past the photo, as a fraction of its radius.
 const MAX_DISC_OVERFLOW: f32 = 0.05;
-/// Margin around a banknote, as a share of its height.
+/// Margin around a banknote, as a fraction of its height.
 const BANKNOTE_MARGIN: f32 = 0.05;
-/// A rectangular crop that keeps more than this share of the photo is not worth the risk.
-const MAX_RECTANGLE_AREA_SHARE: f32 = 0.85;
+/// A rectangular crop that keeps more than this fraction of the photo is not applied.
+const MAX_RECTANGLE_AREA_FRACTION: f32 = 0.85;
 
 /// Returns the part of `image` for its thumbnail, or `None` when the whole photo should be shown:
 /// there is no piece or more than one, or a disc would clip the coin.
@@ -51,8 +51,8 @@ fn crop_banknote(banknote: &Banknote, image_size: Point) -> Option<Crop> {
         half_extent,
         image_size,
     );
-    let area_share = crop.width as f32 * crop.height as f32 / image_size.product();
-    (banknote.is_isolated && area_share <= MAX_RECTANGLE_AREA_SHARE).then_some(crop)
+    let area_fraction = crop.width as f32 * crop.height as f32 / image_size.product();
+    (banknote.is_isolated && area_fraction <= MAX_RECTANGLE_AREA_FRACTION).then_some(crop)
 }
 
 fn create_crop(shape: CropShape, center: Point, half_extent: Point, image_size: Point) -> Crop {

@@ -8,21 +8,21 @@ use super::edges::{EdgeMap, compute_edge_maps};
 use super::geometry::{Outline, Point, RotatedRectangle};
 use super::pyramid::Pyramid;
 use super::rim_fit::Rim;
-use super::statistics::{compute_mean, compute_quantile};
+use crate::statistics::{compute_mean, compute_quantile};
 
 /// Clutter up to which an outline is the only object in view.
 const MAX_ISOLATED_CLUTTER: f32 = 0.4;
 /// Clutter up to which a rectangle is a banknote on a patterned surface.
 const MAX_BANKNOTE_CLUTTER: f32 = 3.0;
-/// On a patterned surface a coin must span this share of the short edge of the photo.
-const MIN_CLUTTERED_COIN_SHARE: f32 = 0.15;
+/// On a patterned surface a coin must span this fraction of the short edge of the photo.
+const MIN_CLUTTERED_COIN_FRACTION: f32 = 0.15;
 const MIN_CLUTTERED_COIN_SUPPORT: f32 = 0.75;
-/// Largest seal or portrait medallion, as a share of the short edge of its banknote.
-const MAX_SEAL_SHARE: f32 = 0.7;
+/// Largest seal or portrait medallion, as a fraction of the short edge of its banknote.
+const MAX_SEAL_FRACTION: f32 = 0.7;
 /// From this aspect ratio, just above the 4:3 of a camera, a photo can be a cropped banknote.
 const MIN_BANKNOTE_ASPECT_RATIO: f32 = 1.4;
-/// Smallest height of a printed frame, as a share of the short edge of its banknote.
-const MIN_FRAME_SHARE: f32 = 0.6;
+/// Smallest height of a printed frame, as a fraction of the short edge of its banknote.
+const MIN_FRAME_FRACTION: f32 = 0.6;
 
 pub(super) enum Detection {
     /// At least one rim, largest first.
@@ -59,13 +59,13 @@ pub(super) fn detect_pieces(pyramid: &Pyramid) -> Option<Detection> {
 }
 
 fn is_coin_despite_clutter(coin: &Rim, photo_size: Point) -> bool {
-    let min_share = if has_banknote_proportions(photo_size) {
-        MAX_SEAL_SHARE
+    let min_fraction = if has_banknote_proportions(photo_size) {
+        MAX_SEAL_FRACTION
     } else {
-        MIN_CLUTTERED_COIN_SHARE
+        MIN_CLUTTERED_COIN_FRACTION
     };
     coin.support >= MIN_CLUTTERED_COIN_SUPPORT
-        && 2.0 * coin.ellipse.minor_radius >= min_share * photo_size.min()
+        && 2.0 * coin.ellipse.minor_radius >= min_fraction * photo_size.min()
 }
 
 fn find_banknote(pyramid: &Pyramid, edge_maps: &[EdgeMap]) -> Option<Banknote> {
@@ -86,7 +86,7 @@ fn find_banknote(pyramid: &Pyramid, edge_maps: &[EdgeMap]) -> Option<Banknote> {
 /// Whether `rectangle` is the printed frame of a banknote that fills the photo: it spans most of
 /// the photo, and the paper margin around it is lighter than the print.
 fn is_printed_frame(pyramid: &Pyramid, rectangle: &RotatedRectangle) -> bool {
-    if rectangle.height < MIN_FRAME_SHARE * pyramid.size.min() {
+    if rectangle.height < MIN_FRAME_FRACTION * pyramid.size.min() {
         return false;
     }
     let level = pyramid.select_level(rectangle.height / 40.0);

@@ -4,7 +4,7 @@ use nalgebra::{Matrix2, Vector3};
 
 use super::geometry::{Point, PrincipalAxes};
 use super::pyramid::{Level, Pyramid};
-use super::statistics::compute_quantile;
+use crate::statistics::compute_quantile;
 
 /// Edge maps are computed for the pyramid levels whose width and height are in this range.
 const MAP_SIZES: RangeInclusive<u32> = 12..=400;
@@ -145,10 +145,10 @@ fn compute_gradients(colors: &[Vector3<f32>], width: usize, height: usize) -> Ve
     for y in 1..height - 1 {
         let [above, row, below] = [y - 1, y, y + 1].map(|y| &colors[y * width..][..width]);
         for x in 1..width - 1 {
-            let falling = below[x + 1] - above[x - 1];
-            let rising = above[x + 1] - below[x - 1];
-            let dx = (falling + rising + 2.0 * (row[x + 1] - row[x - 1])) / 8.0;
-            let dy = (falling - rising + 2.0 * (below[x] - above[x])) / 8.0;
+            let main_diagonal = below[x + 1] - above[x - 1];
+            let antidiagonal = above[x + 1] - below[x - 1];
+            let dx = (main_diagonal + antidiagonal + 2.0 * (row[x + 1] - row[x - 1])) / 8.0;
+            let dy = (main_diagonal - antidiagonal + 2.0 * (below[x] - above[x])) / 8.0;
             let tensor = Matrix2::new(dx.dot(&dx), dx.dot(&dy), dx.dot(&dy), dy.dot(&dy));
             let axes = PrincipalAxes::from_tensor(tensor);
             gradients[y * width + x] = Gradient {

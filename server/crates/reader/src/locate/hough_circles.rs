@@ -11,7 +11,7 @@ const RADII: [f32; 5] = [6.0, 6.9, 7.9, 9.1, 10.4];
 /// Minimum sum of vote weights per pixel of circumference.
 const MIN_VOTE_RATIO: f32 = 0.15;
 const MAX_CIRCLE_COUNT: usize = 8;
-/// Circles whose centres and radii differ by less than this share of the radius are duplicates.
+/// Circles whose centres and radii differ by less than this fraction of the radius are duplicates.
 const DUPLICATE_DISTANCE: f32 = 0.25;
 
 /// Returns approximate circles in photo pixels, most voted first.

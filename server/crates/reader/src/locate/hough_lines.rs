@@ -77,7 +77,7 @@ impl Line {
     }
 }
 
-/// Returns the most voted lines. The pixels of each line withdraw their votes, so that one edge
+/// Returns the most voted lines. The votes of each line's pixels are subtracted, so that one edge
 /// yields one line.
 pub(super) fn propose_lines(map: &EdgeMap) -> Vec<Line> {
     let mut accumulator = Accumulator::new(measure_diagonal(map));

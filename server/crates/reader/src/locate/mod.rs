@@ -15,7 +15,6 @@ mod rays;
 mod rectify;
 mod rim_fit;
 mod roundness;
-pub(crate) mod statistics;
 
 use image::RgbImage;
 

@@ -1,29 +1,29 @@
 //! Relations between two fitted rims when one lies inside the other.
 
 use super::edges::EdgeMap;
-use super::rim_fit::{CERTAIN_SUPPORT, Rim};
-use super::statistics::compute_mean;
+use super::rim_fit::{HIGH_SUPPORT, Rim};
+use crate::statistics::compute_mean;
 
-/// Largest distance between the centres of two rings of one coin, as a share of the radius.
+/// Largest distance between the centres of two rings of one coin, as a fraction of the radius.
 const MAX_RING_OFFSET: f32 = 0.03;
 /// The same distance up to which a disc can be the core of a coin, although one fit is imprecise.
 const MAX_CORE_OFFSET: f32 = 0.09;
-/// A misfit has at least this much less support than the rim that it follows.
-const MIN_MISFIT_SUPPORT_GAP: f32 = 0.1;
-/// Radius of that rim over the radius of the misfit; a smaller one is part of the design.
-const MIN_MISFIT_RADIUS_RATIO: f32 = 0.65;
+/// A spurious fit has at least this much less support than the rim that it follows.
+const MIN_SPURIOUS_SUPPORT_GAP: f32 = 0.1;
+/// Radius of that rim over the radius of the spurious fit; a smaller one is part of the design.
+const MIN_SPURIOUS_RADIUS_RATIO: f32 = 0.65;
 /// Radius of a coin over that of its plate. A larger centred disc is a bimetallic core.
 const MAX_CENTERED_COIN_RATIO: f32 = 0.55;
 const MAX_OFF_CENTER_COIN_RATIO: f32 = 0.75;
 /// Mean gradient on a plate over that on the coin that lies on it.
 const MAX_PLATE_DETAIL: f32 = 0.25;
-/// Share of the radius on both sides of a rim that does not count as surface detail.
+/// Fraction of the radius on both sides of a rim that does not count as surface detail.
 const RIM_MARGIN: f32 = 0.2;
 
-/// Whether `rim` follows an arc of the better supported `other` and then strays into the background.
-pub(super) fn is_misfit_of(rim: &Rim, other: &Rim) -> bool {
-    other.support > rim.support + MIN_MISFIT_SUPPORT_GAP
-        && other.ellipse.major_radius > MIN_MISFIT_RADIUS_RATIO * rim.ellipse.major_radius
+/// Whether `rim` follows an arc of the better supported `other` and then the background.
+pub(super) fn is_spurious_fit_of(rim: &Rim, other: &Rim) -> bool {
+    other.support > rim.support + MIN_SPURIOUS_SUPPORT_GAP
+        && other.ellipse.major_radius > MIN_SPURIOUS_RADIUS_RATIO * rim.ellipse.major_radius
         && rim.ellipse.measure_distance(other.ellipse.center()) < 0.0
         && !is_concentric(rim, other)
 }
@@ -38,7 +38,7 @@ pub(super) fn is_plate_under(edge_maps: &[EdgeMap], rim: &Rim, other: &Rim) -> b
     } else {
         MAX_OFF_CENTER_COIN_RATIO
     };
-    if other.support < CERTAIN_SUPPORT
+    if other.support < HIGH_SUPPORT
         || coin.major_radius > max_ratio * plate.major_radius
         || plate.measure_distance(coin.center()) > 0.0
     {

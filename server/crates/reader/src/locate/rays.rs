@@ -12,7 +12,7 @@ use super::pyramid::{Pyramid, sample_color};
 
 /// Divisible by 3 and 5, so that evenly spaced rays determine a circle or an ellipse.
 pub(super) const RAY_COUNT: usize = 120;
-/// An edge weaker than this share of the strongest one on its ray is ringing or a soft shadow.
+/// An edge weaker than this fraction of the strongest one on its ray is ringing or a soft shadow.
 const MIN_RELATIVE_MAGNITUDE: f32 = 0.15;
 /// Tangent of the largest angle between the normal of an edge and its ray.
 const MAX_EDGE_SLOPE: f32 = 0.45;
@@ -40,7 +40,7 @@ pub(super) fn cast_rays(
 ) -> Vec<Ray> {
     let level = pyramid.select_level(1.5 * step * ellipse.minor_radius);
     let (center, shape) = (ellipse.center(), ellipse.shape());
-    let sample = |point: Point| {
+    let sample_point = |point: Point| {
         convert_to_opponent(sample_color(
             &level.image,
             (center + shape * point) / level.pixel_size,
@@ -51,7 +51,7 @@ pub(super) fn cast_rays(
             let direction = create_unit_vector(TAU * index as f32 / RAY_COUNT as f32);
             Ray {
                 direction,
-                edges: find_edges(sample, direction, radii.clone(), step),
+                edges: find_edges(sample_point, direction, radii.clone(), step),
                 max_visible_radius: measure_exit_radius(center, shape * direction, pyramid.size)
                     - step,
             }
@@ -60,7 +60,7 @@ pub(super) fn cast_rays(
 }
 
 fn find_edges(
-    sample: impl Fn(Point) -> Vector3<f32>,
+    sample_point: impl Fn(Point) -> Vector3<f32>,
     direction: Point,
     radii: Range<f32>,
     step: f32,
@@ -68,7 +68,7 @@ fn find_edges(
     // The derivative consumes 3 samples at both ends, and the peak search 1.
     let sample_count = ((radii.end - radii.start) / step) as usize + 9;
     let colors: Vec<_> = (0..sample_count)
-        .map(|index| sample(direction * (radii.start + (index as f32 - 4.0) * step)))
+        .map(|index| sample_point(direction * (radii.start + (index as f32 - 4.0) * step)))
         .collect();
     let magnitudes: Vec<f32> = colors.array_windows().map(measure_sharp_gradient).collect();
     let max_magnitude = magnitudes.iter().copied().fold(0.0, f32::max);
@@ -84,7 +84,7 @@ fn find_edges(
         let radius = radii.start + (index as f32 + parabola_vertex) * step;
         let point = direction * radius;
         let tangent_magnitude =
-            (sample(point + tangent_step) - sample(point - tangent_step)).norm() / 2.0;
+            (sample_point(point + tangent_step) - sample_point(point - tangent_step)).norm() / 2.0;
         if tangent_magnitude <= MAX_EDGE_SLOPE * magnitude {
             edges.push(RayEdge { radius, magnitude });
         }

@@ -13,14 +13,14 @@ use super::pyramid::Pyramid;
 use super::rays::{RAY_COUNT, Ray, RayEdge, cast_rays};
 
 /// Background texture rarely reaches this support.
-pub(super) const CERTAIN_SUPPORT: f32 = 0.85;
+pub(super) const HIGH_SUPPORT: f32 = 0.85;
 /// An edge within this many sampling steps of a contour supports it.
 const INLIER_STEP_COUNT: f32 = 1.3;
 /// A sampling step is never shorter than this many photo pixels.
 const MIN_STEP_LENGTH: f32 = 0.7;
 const LEAST_SQUARES_ITERATION_COUNT: usize = 3;
-/// A contour that is mostly outside the photo is scored as if this share of it were visible.
-const MIN_VISIBLE_SHARE: f32 = 0.7;
+/// A contour that is mostly outside the photo is scored as if this fraction of it were visible.
+const MIN_VISIBLE_FRACTION: f32 = 0.7;
 
 /// The coefficients `c0` to `c4`.
 type Contour = Vector5<f32>;
@@ -28,7 +28,7 @@ type Contour = Vector5<f32>;
 #[derive(Clone, Copy, Debug)]
 pub(super) struct Rim {
     pub ellipse: Ellipse,
-    /// The share of the visible rays that have an edge on `ellipse`.
+    /// The fraction of the visible rays that have an edge on `ellipse`.
     pub support: f32,
 }
 
@@ -128,7 +128,7 @@ impl ContourFit {
             .partition(|ray| self.find_inlier(ray, contour).is_some());
         let is_visible = |ray: &&Ray| evaluate_basis(ray).dot(contour) < ray.max_visible_radius;
         let visible_count = inliers.len() + outliers.into_iter().filter(is_visible).count();
-        inliers.len() as f32 / (visible_count as f32).max(MIN_VISIBLE_SHARE * RAY_COUNT as f32)
+        inliers.len() as f32 / (visible_count as f32).max(MIN_VISIBLE_FRACTION * RAY_COUNT as f32)
     }
 
     /// Returns the strongest edge of `ray` that lies on `contour`, with its radial residual.

@@ -6,7 +6,7 @@ use std::ops::{Range, RangeInclusive};
 use super::edges::convert_to_opponent;
 use super::geometry::{Ellipse, Point, create_unit_vector};
 use super::pyramid::{Pyramid, sample_color};
-use super::statistics::compute_quantile;
+use crate::statistics::compute_quantile;
 
 const CORNER_COUNTS: RangeInclusive<u32> = 4..=16;
 const RAY_COUNT: usize = 180;
@@ -14,10 +14,10 @@ const ANGLE_STEP: f32 = TAU / RAY_COUNT as f32;
 /// Relative radii that are searched for the silhouette.
 const SILHOUETTE_RADII: Range<f32> = 0.92..1.2;
 const RADIUS_STEP: f32 = 0.008;
-/// The silhouette is the outermost edge with this share of the strongest gradient on its ray.
+/// The silhouette is the outermost edge with this fraction of the strongest gradient on its ray.
 const MIN_RELATIVE_MAGNITUDE: f32 = 0.5;
 const MEDIAN_FILTER_LENGTH: usize = 5;
-/// Amplitude of the radius, as a share of it. A dodecagon has 0.014.
+/// Amplitude of the radius, as a fraction of it. A dodecagon has 0.014.
 const MIN_AMPLITUDE: f32 = 0.005;
 /// A shadow or a tight crop also gives 4 lobes, but shallow ones.
 const MIN_SQUARE_AMPLITUDE: f32 = 0.03;

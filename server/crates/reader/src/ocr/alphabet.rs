@@ -20,7 +20,7 @@ const HOMOGLYPHS: (&str, &str) = (
     "ABEIJKMHOPCTYXЬABГДEZHIKЛMNOПPTYФX",
 );
 
-/// A symbol, the symbols that the recogniser outputs in its place, and the share of their
+/// A symbol, the symbols that the recogniser outputs in its place, and the fraction of their
 /// probability that counts for it. The model has no output for most Cyrillic and Greek letters.
 pub const CONFUSIONS: &[(char, &str, f32)] = &[
     ('0', "O", 0.5),

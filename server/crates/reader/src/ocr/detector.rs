@@ -36,9 +36,9 @@ impl Detector {
     /// Both sides of an input are multiples of this.
     pub const INPUT_STEP: u32 = 32;
 
-    pub fn load(model_directory: &Path) -> Result<Self, ReaderError> {
+    pub fn from_directory(model_directory: &Path) -> Result<Self, ReaderError> {
         Ok(Self {
-            network: Network::load(&model_directory.join(MODEL_FILE))?,
+            network: Network::from_file(&model_directory.join(MODEL_FILE))?,
         })
     }
 

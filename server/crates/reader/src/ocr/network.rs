@@ -10,7 +10,7 @@ use crate::ReaderError;
 pub struct Network(Model);
 
 impl Network {
-    pub fn load(path: &Path) -> Result<Self, ReaderError> {
+    pub fn from_file(path: &Path) -> Result<Self, ReaderError> {
         ModelOptions::with_all_ops()
             .prepack_weights(true)
             .load_file(path)

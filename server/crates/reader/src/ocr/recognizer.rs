@@ -24,7 +24,7 @@ impl Recognizer {
     /// Input pixels per output frame.
     pub const FRAME_WIDTH: u32 = 8;
 
-    pub fn load(model_directory: &Path) -> Result<Self, ReaderError> {
+    pub fn from_directory(model_directory: &Path) -> Result<Self, ReaderError> {
         let path = model_directory.join(KEYS_FILE);
         let keys = fs::read_to_string(&path).map_err(|source| ReaderError::ModelFile {
             path,
@@ -37,7 +37,7 @@ impl Recognizer {
         );
         output_classes.push(Some(SEPARATOR));
         Ok(Self {
-            network: Network::load(&model_directory.join(MODEL_FILE))?,
+            network: Network::from_file(&model_directory.join(MODEL_FILE))?,
             output_classes,
         })
     }

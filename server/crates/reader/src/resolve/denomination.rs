@@ -11,7 +11,7 @@ use crate::side::{Shape, Side, Token};
 const MIN_VALUE_VOTES: f32 = 0.48;
 const MIN_VALUE_RATIO: f32 = 1.5;
 pub const MIN_UNIT_VOTES: f32 = 0.5;
-const MIN_FAINT_UNIT_VOTES: f32 = 0.1;
+const MIN_WEAK_UNIT_VOTES: f32 = 0.1;
 const MIN_SYMBOL_VOTES: f32 = 0.2;
 const MIN_UNIT_RATIO: f32 = 1.5;
 /// The weight of a number that has a unit beside it.
@@ -30,7 +30,7 @@ const SINGLE_DIGIT_FACTOR: f32 = 0.5;
 const IRREGULAR_VALUE_FACTOR: f32 = 0.4;
 const UNISSUED_VALUE_FACTOR: f32 = 0.1;
 const MIN_MODERN_YEAR: i32 = 1950;
-const MIN_USUAL_UNIT_RATIO: f32 = 5.0;
+const MIN_DOMINANT_UNIT_RATIO: f32 = 5.0;
 const MAX_COIN_VALUE: f64 = 250_000.0;
 
 #[derive(Debug)]
@@ -72,8 +72,8 @@ pub fn collect_denomination_votes(sides: &[Side]) -> DenominationVotes {
                     .add_vote(unit, weight.max(token.confidence.powi(2))),
             }
         }
-        let singular_confidence = measure_form(&units, UnitForm::Singular)
-            * (1.0 - measure_form(&units, UnitForm::Plural));
+        let singular_confidence = find_max_confidence(&units, UnitForm::Singular)
+            * (1.0 - find_max_confidence(&units, UnitForm::Plural));
         votes
             .values
             .add_vote(1.0, SINGULAR_WEIGHT * singular_confidence);
@@ -94,7 +94,7 @@ fn list_units(side: &Side) -> Vec<UnitToken<'_>> {
 }
 
 /// Returns the confidence of the best unit that is in `form`.
-fn measure_form(units: &[UnitToken], form: UnitForm) -> f32 {
+fn find_max_confidence(units: &[UnitToken], form: UnitForm) -> f32 {
     units
         .iter()
         .filter(|unit| unit.form == form)
@@ -177,12 +177,12 @@ impl DenominationVotes {
         };
         let subunits = units.scale_totals(|other| f32::from(other.is_part_of(unit)));
         subunits
-            .select_winner(MIN_FAINT_UNIT_VOTES, 1.0)
+            .select_winner(MIN_WEAK_UNIT_VOTES, 1.0)
             .or(Some(unit))
     }
 
     /// Chooses among the few `currencies` of one issuer when no unit is clearly inscribed: the unit
-    /// that is faintly legible or, for a banknote, the one that nearly all its modern issues use.
+    /// with a weak vote or, for a banknote, the one that nearly all its modern issues use.
     pub fn infer_unit(
         &self,
         currencies: &[&Currency],
@@ -195,13 +195,13 @@ impl DenominationVotes {
                 currency.to.unwrap_or(current_year) - currency.from.max(MIN_MODERN_YEAR);
             modern_years.add_vote(currency.get_unit(), year_count.max(0) as f32);
         }
-        let faint_units = self
+        let weak_units = self
             .units
             .scale_totals(|unit| f32::from(is_used(unit, currencies)));
-        let usual_unit = modern_years.select_winner(1.0, MIN_USUAL_UNIT_RATIO);
-        faint_units
-            .select_winner(MIN_FAINT_UNIT_VOTES, MIN_UNIT_RATIO)
-            .or(usual_unit.filter(|_| shape == Shape::Rectangular))
+        let dominant_unit = modern_years.select_winner(1.0, MIN_DOMINANT_UNIT_RATIO);
+        weak_units
+            .select_winner(MIN_WEAK_UNIT_VOTES, MIN_UNIT_RATIO)
+            .or(dominant_unit.filter(|_| shape == Shape::Rectangular))
     }
 
     /// Returns the face value, preferring one that was issued in one of `currencies`.

@@ -14,7 +14,7 @@ const HINT_WEIGHT: f32 = 0.6;
 /// Applied to an issuer that used an inscribed unit.
 const MATCHING_UNIT_FACTOR: f32 = 1.5;
 /// Applied to an issuer that used none of the inscribed units.
-const FOREIGN_UNIT_FACTOR: f32 = 0.6;
+const MISMATCHED_UNIT_FACTOR: f32 = 0.6;
 /// A unit identifies the issuer only when it is read this well.
 const MIN_IDENTIFYING_UNIT_VOTES: f32 = 0.65;
 
@@ -33,7 +33,7 @@ pub fn select_issuer(sides: &[Side], unit_votes: &Votes<&'static Unit>) -> Optio
         {
             MATCHING_UNIT_FACTOR
         } else {
-            FOREIGN_UNIT_FACTOR
+            MISMATCHED_UNIT_FACTOR
         }
     };
     collect_issuer_votes(sides)
@@ -63,7 +63,7 @@ fn collect_issuer_votes(sides: &[Side]) -> Votes<&'static str> {
     votes
 }
 
-/// Returns the issuer that an inscribed unit implies: its only user in `year`, or its main one.
+/// Returns the issuer that an inscribed unit implies: the only one in `year`, or the main one.
 pub fn infer_issuer(sides: &[Side], year: Option<i32>) -> Option<&'static str> {
     let mut votes = Votes::new();
     for token in sides.iter().flat_map(|side| &side.tokens) {
@@ -78,7 +78,7 @@ pub fn infer_issuer(sides: &[Side], year: Option<i32>) -> Option<&'static str> {
 }
 
 fn find_unit_issuer(unit: &'static Unit, year: Option<i32>) -> Option<&'static str> {
-    let users: Vec<&str> = CURRENCIES
+    let issuer_codes: Vec<&str> = CURRENCIES
         .iter()
         .filter(|(_, currencies)| {
             currencies.iter().any(|currency| {
@@ -87,11 +87,11 @@ fn find_unit_issuer(unit: &'static Unit, year: Option<i32>) -> Option<&'static s
         })
         .map(|(code, _)| code.as_str())
         .collect();
-    match users[..] {
-        [only_user] => Some(only_user),
+    match issuer_codes[..] {
+        [only_code] => Some(only_code),
         _ => unit
             .main_issuer
             .as_deref()
-            .filter(|code| users.contains(code)),
+            .filter(|code| issuer_codes.contains(code)),
     }
 }

@@ -36,7 +36,7 @@ pub fn resolve_side(side: &Side) -> Fields {
 /// Returns empty fields unless the text shows that the object is a coin, a banknote or a medal.
 pub fn resolve_fields(sides: &[Side]) -> Fields {
     let sides: Vec<Side> = sides.iter().map(Side::discount_overlaps).collect();
-    let fields = elect_fields(&sides);
+    let fields = select_fields(&sides);
     if is_piece(&sides, &fields) {
         fields
     } else {
@@ -45,7 +45,7 @@ pub fn resolve_fields(sides: &[Side]) -> Fields {
 }
 
 /// Returns the winner of each vote, whatever the object is.
-pub fn elect_fields(sides: &[Side]) -> Fields {
+pub fn select_fields(sides: &[Side]) -> Fields {
     let shape = resolve_shape(sides);
     let votes = collect_denomination_votes(sides);
     let named_issuer = select_issuer(sides, &votes.units);

@@ -117,14 +117,14 @@ pub fn list_numbers(side: &Side) -> Vec<Number<'_>> {
         .iter()
         .filter(|number| is_face_value(number.value))
         .map(|number| Number {
-            confidence: number.confidence * (1.0 - measure_doubt(number, &numbers, side)),
+            confidence: number.confidence * (1.0 - measure_discount(number, &numbers, side)),
             ..number.clone()
         })
         .collect()
 }
 
 /// Returns the probability that `number` is part of a longer inscription, or a weight or an age.
-fn measure_doubt(number: &Number, numbers: &[Number], side: &Side) -> f32 {
+fn measure_discount(number: &Number, numbers: &[Number], side: &Side) -> f32 {
     // CENT is the French for 100 only before another unit.
     if let [word] = number.tokens[..]
         && word.phrase.is_unit_word()
@@ -176,7 +176,7 @@ fn extend_number<'a>(number: Number<'a>, side: &'a Side, output: &mut Vec<Number
 
 fn is_in_language_of(word: &Token, unit: &Unit) -> bool {
     word.phrase.meanings.iter().any(|meaning| match meaning {
-        Meaning::NumberWord { language, .. } => unit.is_counted_in(language),
+        Meaning::NumberWord { language, .. } => unit.accepts_number_language(language),
         _ => false,
     })
 }

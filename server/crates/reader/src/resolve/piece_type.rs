@@ -9,8 +9,8 @@ use crate::side::{Shape, Side, Token};
 
 const MIN_TOPIC_CONFIDENCE: f32 = 0.9;
 const MIN_WORD_CONFIDENCE: f32 = 0.5;
-/// Any printed paper may name a country or show a number, so one sign of a banknote is not enough.
-const MIN_BANKNOTE_SIGN_COUNT: usize = 2;
+/// Any printed paper may name a country or show a number, so one indicator is not enough.
+const MIN_BANKNOTE_INDICATOR_COUNT: usize = 2;
 
 pub fn resolve_shape(sides: &[Side]) -> Shape {
     match sides.iter().find(|side| side.shape != Shape::Unknown) {
@@ -45,14 +45,18 @@ pub fn is_piece(sides: &[Side], fields: &Fields) -> bool {
                 || (fields.value.is_some() && fields.unit.is_some())
         }
         Some(PieceType::Banknote) | None => {
-            let signs = [
+            let indicators = [
                 fields.issuer.is_some()
                     && list_tokens(sides, MIN_WORD_CONFIDENCE).any(has_issuer_name),
                 fields.value.is_some(),
                 list_tokens(sides, MIN_WORD_CONFIDENCE).any(|token| token.phrase.is_unit_word()),
                 has_topic(sides, Topic::Banknote),
             ];
-            signs.into_iter().filter(|&is_present| is_present).count() >= MIN_BANKNOTE_SIGN_COUNT
+            indicators
+                .into_iter()
+                .filter(|&is_present| is_present)
+                .count()
+                >= MIN_BANKNOTE_INDICATOR_COUNT
         }
     }
 }

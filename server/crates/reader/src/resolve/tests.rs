@@ -16,7 +16,7 @@ fn resolve_banknote(lines: &[&str]) -> Fields {
 }
 
 /// Resolves a banknote that has `numeral` printed large in a corner.
-fn resolve_banknote_of(numeral: &str, lines: &[&str]) -> Fields {
+fn resolve_banknote_with_numeral(numeral: &str, lines: &[&str]) -> Fields {
     let mut side = build_side(Shape::Rectangular, lines);
     side.tokens.extend(build_line(numeral, (-1.6, -0.7), 0.4));
     resolve_side(&side)
@@ -143,35 +143,38 @@ fn euro_coin_of_20_is_cents_when_cent_is_illegible() {
 
 #[test]
 fn unit_is_inferred_from_issuer_and_year() {
-    let fields = resolve_banknote_of("500", &["BANCO DE PORTUGAL", "1966"]);
+    let fields = resolve_banknote_with_numeral("500", &["BANCO DE PORTUGAL", "1966"]);
 
     assert_eq!(get_denomination(&fields), Some((500.0, "escudo")));
 }
 
 #[test]
 fn unit_stays_empty_when_the_issuer_had_several() {
-    let fields = resolve_banknote_of("50", &["BANCO CENTRAL DO BRASIL"]);
+    let fields = resolve_banknote_with_numeral("50", &["BANCO CENTRAL DO BRASIL"]);
 
     assert_eq!((fields.value, fields.unit), (Some(50.0), None));
 }
 
 #[test]
-fn undated_banknote_takes_the_usual_unit_of_its_issuer() {
-    let fields = resolve_banknote_of("50", &["BANCO DE GUATEMALA"]);
+fn undated_banknote_takes_the_dominant_unit_of_its_issuer() {
+    let fields = resolve_banknote_with_numeral("50", &["BANCO DE GUATEMALA"]);
 
     assert_eq!(get_denomination(&fields), Some((50.0, "quetzal")));
 }
 
 #[test]
 fn banknote_never_takes_a_unit_of_coins() {
-    let fields = resolve_banknote_of("20", &["BANK OF JAMAICA", "CENT"]);
+    let fields = resolve_banknote_with_numeral("20", &["BANK OF JAMAICA", "CENT"]);
 
     assert_eq!(get_denomination(&fields), Some((20.0, "dollar")));
 }
 
 #[test]
 fn value_that_was_never_issued_is_rejected() {
-    assert_eq!(resolve_banknote_of("25", &["BANK OF ENGLAND"]).value, None);
+    assert_eq!(
+        resolve_banknote_with_numeral("25", &["BANK OF ENGLAND"]).value,
+        None
+    );
 }
 
 #[test]

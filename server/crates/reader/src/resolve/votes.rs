@@ -32,17 +32,17 @@ impl<T: Copy + PartialEq> Votes<T> {
     }
 
     /// Returns the candidate with the highest total; of equals, the one that was added first.
-    pub fn find_leader(&self) -> Option<(T, f32)> {
+    fn find_maximum(&self) -> Option<(T, f32)> {
         self.iter()
-            .reduce(|leader, entry| if entry.1 > leader.1 { entry } else { leader })
+            .reduce(|best, entry| if entry.1 > best.1 { entry } else { best })
     }
 
-    /// Returns the leader if it has at least `min_total`, and `min_ratio` times any other total.
+    /// Returns the maximum if its total reaches `min_total`, and `min_ratio` times any other.
     pub fn select_winner(&self, min_total: f32, min_ratio: f32) -> Option<T> {
-        let (leader, leader_total) = self.find_leader()?;
+        let (best, best_total) = self.find_maximum()?;
         let has_margin = self
             .iter()
-            .all(|(candidate, total)| candidate == leader || leader_total >= min_ratio * total);
-        (leader_total >= min_total && has_margin).then_some(leader)
+            .all(|(candidate, total)| candidate == best || best_total >= min_ratio * total);
+        (best_total >= min_total && has_margin).then_some(best)
     }
 }

@@ -3,7 +3,6 @@
 use super::votes::Votes;
 use crate::lexicon::Meaning;
 use crate::lexicon::data::{CALENDARS, Calendar, Currency, Topic};
-
 use crate::lexicon::numerals::COMMON_YEARS;
 use crate::side::{Shape, Side, Token};
 
@@ -88,7 +87,7 @@ fn read_year(token: &Token, side: &Side, calendars: &[&'static Calendar]) -> Opt
 
 /// Returns the factor by which its neighbours make `token` likelier to be the year of issue.
 fn weigh_context(token: &Token, year: i32, side: &Side) -> f32 {
-    let (mut support, mut doubt) = (0.0_f32, 0.0_f32);
+    let (mut support, mut discount) = (0.0_f32, 0.0_f32);
     for other in &side.tokens {
         let other_year = other
             .phrase
@@ -106,12 +105,12 @@ fn weigh_context(token: &Token, year: i32, side: &Side) -> f32 {
             None => false,
         };
         if is_historical {
-            doubt = doubt.max(other.confidence);
+            discount = discount.max(other.confidence);
         } else if other.has_topic(Topic::Date) && follows_date_word(token, other) {
             support = support.max(other.confidence);
         }
     }
-    (1.0 + DATE_WORD_BONUS * support) * (1.0 - doubt)
+    (1.0 + DATE_WORD_BONUS * support) * (1.0 - discount)
 }
 
 fn follows_date_word(year: &Token, word: &Token) -> bool {

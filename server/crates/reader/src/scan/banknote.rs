@@ -3,9 +3,9 @@
 use std::f32::consts::{FRAC_PI_2, PI};
 
 use super::Scanner;
-use super::follow_up::{list_date_crops, list_month_crops, list_title_crops, list_value_crops};
-use super::orientation::{align_region, is_crosswise, orient_line};
+use super::orientation::{align_region, is_perpendicular, orient_line};
 use super::scanner::Line;
+use super::token_crops::{list_date_crops, list_month_crops, list_title_crops, list_value_crops};
 use crate::ReaderError;
 use crate::region::{Point, Region};
 use crate::resolve::resolve_side;
@@ -96,7 +96,7 @@ fn probe_direction(
 ) -> Result<f32, ReaderError> {
     let probes = regions
         .iter()
-        .filter(|region| region.is_elongated() && !is_crosswise(region, angle))
+        .filter(|region| region.is_elongated() && !is_perpendicular(region, angle))
         .take(PROBE_LINE_COUNT);
     let recognize_probes =
         |angle| scanner.recognize_lines(probes.clone().map(|probe| orient_line(probe, angle)));
@@ -136,7 +136,7 @@ impl Directions {
         let angles = [self.horizontal, self.vertical].into_iter();
         if region.is_elongated() {
             angles
-                .filter(|&angle| !is_crosswise(region, angle))
+                .filter(|&angle| !is_perpendicular(region, angle))
                 .map(|angle| orient_line(region, angle))
                 .collect()
         } else if region.height >= MIN_NUMERAL_HEIGHT {
@@ -147,8 +147,8 @@ impl Directions {
     }
 }
 
-/// Returns windows on the corners and along the top and the bottom, where ornate lettering hides
-/// from the detector.
+/// Returns windows on the corners and along the top and the bottom, where the detector misses
+/// ornate lettering.
 fn list_border_windows(bounds: Region) -> Vec<Region> {
     let mut windows = Vec::new();
     for y_sign in [-1.0, 1.0] {

@@ -2,6 +2,7 @@
 
 use image::{Rgb, RgbImage};
 
+use crate::halving::halve_image;
 use crate::region::{Point, Region};
 
 const MIN_MIPMAP_EDGE: u32 = 48;
@@ -60,12 +61,6 @@ impl Canvas {
             self.mipmaps[0].height() as f32,
         )
     }
-}
-
-fn halve_image(image: &RgbImage) -> RgbImage {
-    RgbImage::from_fn(image.width() / 2, image.height() / 2, |x, y| {
-        interpolate_pixel(image, Point::new((2 * x + 1) as f32, (2 * y + 1) as f32))
-    })
 }
 
 /// Bilinear interpolation that repeats the border. Pixel `i` covers positions `i..i + 1`.

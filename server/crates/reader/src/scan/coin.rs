@@ -9,11 +9,11 @@ use super::coin_layout::{
     list_offset_value_windows, list_rim_arcs, list_split_date_windows, list_sweep_windows,
     list_wide_arcs,
 };
-use super::follow_up::{list_date_crops, list_value_crops};
 use super::orientation::{
     align_region, estimate_mean_rotation, is_on_rim, measure_field_rotation, orient_line,
 };
 use super::scanner::Line;
+use super::token_crops::{list_date_crops, list_value_crops};
 use crate::ReaderError;
 use crate::region::{Region, measure_angle_difference};
 use crate::resolve::resolve_side;
@@ -46,8 +46,8 @@ pub fn scan_coin(mut scanner: Scanner) -> Result<Side, ReaderError> {
     }
     scanner.read_regions(blocks.iter().map(|block| align_region(block, rotation)))?;
     scanner.read_regions(list_wide_arcs().map(|arc| arc.rotate_about_origin(rotation)))?;
-    read_usual_regions(&mut scanner, rotation)?;
-    read_unusual_regions(&mut scanner, rotation)?;
+    read_primary_regions(&mut scanner, rotation)?;
+    read_fallback_regions(&mut scanner, rotation)?;
     if measure_field_rotation(&scanner.side).is_none() {
         read_as_upright(&mut scanner)?;
     }
@@ -68,12 +68,12 @@ fn read_rim(scanner: &mut Scanner) -> Result<(), ReaderError> {
     scanner.read_regions(best_arc.map(|arc| extend_to_circle(arc.region)))
 }
 
-fn read_usual_regions(scanner: &mut Scanner, rotation: f32) -> Result<(), ReaderError> {
+fn read_primary_regions(scanner: &mut Scanner, rotation: f32) -> Result<(), ReaderError> {
     let regions = list_central_value_windows().chain(list_date_arcs());
     scanner.read_regions(regions.map(|region| region.rotate_about_origin(rotation)))
 }
 
-fn read_unusual_regions(scanner: &mut Scanner, rotation: f32) -> Result<(), ReaderError> {
+fn read_fallback_regions(scanner: &mut Scanner, rotation: f32) -> Result<(), ReaderError> {
     let rotate_region = |region: Region| region.rotate_about_origin(rotation);
     let fields = resolve_side(&scanner.side);
     let is_plain_obverse =
@@ -99,7 +99,7 @@ fn read_unusual_regions(scanner: &mut Scanner, rotation: f32) -> Result<(), Read
 
 /// Guards against a rotation that was estimated from a partly read rim legend.
 fn read_as_upright(scanner: &mut Scanner) -> Result<(), ReaderError> {
-    read_usual_regions(scanner, 0.0)?;
+    read_primary_regions(scanner, 0.0)?;
     let fields = resolve_side(&scanner.side);
     if fields.unit.is_some() && fields.value.is_none() {
         scanner.read_regions(list_offset_value_windows())?;

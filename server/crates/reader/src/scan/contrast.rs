@@ -2,7 +2,7 @@ use image::RgbImage;
 
 /// Limits the amplification of noise in a blank image.
 const MAX_GAIN: f32 = 8.0;
-/// The share of each side that the statistics ignore, because it may show the background.
+/// The statistics ignore `1 / MARGIN_DIVISOR` of the image at each edge, which may be background.
 const MARGIN_DIVISOR: u32 = 6;
 
 /// Centres each channel on mid-grey and scales the image to the standard `deviation`. A relief has

@@ -5,9 +5,9 @@ mod canvas;
 mod coin;
 mod coin_layout;
 mod contrast;
-mod follow_up;
 mod orientation;
 mod scanner;
+mod token_crops;
 mod whole_image;
 
 pub use banknote::scan_banknote;

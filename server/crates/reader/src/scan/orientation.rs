@@ -17,7 +17,7 @@ const MIN_RIM_WEIGHT: f32 = 1.5;
 const RIM_NUMERAL_FACTOR: f32 = 4.0;
 
 /// Whether `region` is closer to perpendicular than to parallel to `angle`.
-pub fn is_crosswise(region: &Region, angle: f32) -> bool {
+pub fn is_perpendicular(region: &Region, angle: f32) -> bool {
     (region.angle - angle).tan().abs() > 1.0
 }
 
@@ -34,7 +34,7 @@ pub fn orient_line(line: &Region, angle: f32) -> Region {
 
 /// Returns the box that covers about the same area as `region` and is read at `angle`.
 pub fn align_region(region: &Region, angle: f32) -> Region {
-    let (width, height) = if is_crosswise(region, angle) {
+    let (width, height) = if is_perpendicular(region, angle) {
         (region.height, region.width)
     } else {
         (region.width, region.height)
@@ -79,16 +79,13 @@ pub fn measure_field_rotation(side: &Side) -> Option<f32> {
 /// Returns the rotation of a coin from the mean reading direction of all its text, since a rim
 /// legend is about symmetric.
 pub fn estimate_mean_rotation(tokens: &[Token]) -> Option<f32> {
+    let get_factor = |token: &Token| match token.phrase.get_numeral() {
+        Some(_) => RIM_NUMERAL_FACTOR,
+        None => 1.0,
+    };
     let direction: Point = tokens
         .iter()
-        .map(|token| {
-            weigh_direction(token)
-                * if token.phrase.get_numeral().is_some() {
-                    RIM_NUMERAL_FACTOR
-                } else {
-                    1.0
-                }
-        })
+        .map(|token| weigh_direction(token) * get_factor(token))
         .sum();
     (direction.norm() >= MIN_RIM_WEIGHT).then(|| direction.y.atan2(direction.x))
 }

@@ -141,7 +141,7 @@ fn round_to_multiple(length: f32, step: u32) -> u32 {
     ((length / step as f32).round() as u32).max(1) * step
 }
 
-/// Maps a box in the image of `area` back to the piece.
+/// Maps a box in the image of the straight `area` back to the piece.
 fn convert_box(text_box: &TextBox, area: Region, pixel_size: Point) -> Region {
     let column = area.advance_by(text_box.center_x * pixel_size.x - area.width / 2.0);
     let center = column.center
@@ -149,21 +149,11 @@ fn convert_box(text_box: &TextBox, area: Region, pixel_size: Point) -> Region {
     let (sine, cosine) = text_box.angle.sin_cos();
     let long_side = Point::new(cosine, sine).component_mul(&pixel_size) * text_box.width;
     let short_side = Point::new(-sine, cosine).component_mul(&pixel_size) * text_box.height;
-    if area.baseline == Baseline::Straight {
-        let angle = area.angle + long_side.y.atan2(long_side.x);
-        return Region {
-            center,
-            angle,
-            width: long_side.norm(),
-            height: short_side.norm(),
-            ..area
-        };
-    }
-    let extent = long_side.abs().sup(&short_side.abs());
     Region {
         center,
-        width: extent.x * center.norm() / area.center.norm(),
-        height: extent.y,
-        ..column
+        angle: area.angle + long_side.y.atan2(long_side.x),
+        width: long_side.norm(),
+        height: short_side.norm(),
+        ..area
     }
 }

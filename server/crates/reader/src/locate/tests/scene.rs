@@ -122,17 +122,17 @@ fn add_relief(color: Color, point: Point) -> Color {
     color.map(|value| value * light)
 }
 
-/// `paint` receives each point in the frame of the shape, and the colour below it.
+/// `paint_point` receives each point in the frame of the shape, and the colour below it.
 fn draw_shape(
     image: &mut RgbImage,
     center: Point,
     shape: Matrix2<f32>,
-    paint: impl Fn(Point, Color) -> Option<Color>,
+    paint_point: impl Fn(Point, Color) -> Option<Color>,
 ) {
     let inverse = shape.try_inverse().unwrap();
     for (x, y, pixel) in image.enumerate_pixels_mut() {
         let point = inverse * (Point::new(x as f32 + 0.5, y as f32 + 0.5) - center);
-        if let Some(color) = paint(point, pixel.0.map(f32::from)) {
+        if let Some(color) = paint_point(point, pixel.0.map(f32::from)) {
             *pixel = convert_to_pixel(color);
         }
     }

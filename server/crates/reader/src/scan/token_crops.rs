@@ -102,7 +102,7 @@ fn extend_forwards(word: Region, line_heights: f32) -> Region {
     padded.slice_width(0.0, 1.0 + line_heights * word.height / padded.width)
 }
 
-/// Returns the tokens of at least `min_weight`, heaviest first, one for each part of the piece.
+/// Returns the tokens of at least `min_weight`, highest weight first, without overlaps.
 fn select_anchors(
     tokens: &[Token],
     weigh_token: impl Fn(&Token) -> f32,

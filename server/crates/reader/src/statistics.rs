@@ -1,6 +1,6 @@
 /// Returns the value below which `fraction` of `values` lie, or 0 for an empty slice.
 /// Reorders `values`.
-pub(crate) fn compute_quantile(values: &mut [f32], fraction: f32) -> f32 {
+pub fn compute_quantile(values: &mut [f32], fraction: f32) -> f32 {
     if values.is_empty() {
         return 0.0;
     }
@@ -9,6 +9,6 @@ pub(crate) fn compute_quantile(values: &mut [f32], fraction: f32) -> f32 {
 }
 
 /// Returns 0 for an empty slice.
-pub(crate) fn compute_mean(values: &[f32]) -> f32 {
+pub fn compute_mean(values: &[f32]) -> f32 {
     values.iter().sum::<f32>() / values.len().max(1) as f32
 }

@@ -84,7 +84,7 @@ pub fn read_country(reader: &mut RowReader, sheet: &DataSheet) -> (Option<String
     }
     if issuer.is_none() && reader.allows_inference() {
         // A workbook can have one sheet per country in place of a country column.
-        if !reader.has_column(ImportField::Country) {
+        if country.is_none() {
             country = sheet.name.clone().filter(|name| {
                 name.chars().count() <= MAX_COUNTRY_LENGTH && resolve_issuer(name).is_some()
             });
@@ -168,7 +168,7 @@ fn read_value_and_label<Value>(
     reader: &mut RowReader,
     value_field: ImportField,
     label_field: ImportField,
-    parse: impl Fn(&str) -> Option<Value>,
+    parse_text: impl Fn(&str) -> Option<Value>,
 ) -> (Option<Value>, Option<String>) {
     let mut value_cell = reader.get_cell(value_field);
     let mut label_cell = reader.get_cell(label_field);
@@ -178,7 +178,7 @@ fn read_value_and_label<Value>(
         label_cell = value_cell;
     }
 
-    let value = value_cell.and_then(|cell| parse(cell.text));
+    let value = value_cell.and_then(|cell| parse_text(cell.text));
     if let Some(cell) = value_cell.filter(|_| value.is_none()) {
         let code = if value_field == ImportField::Year {
             UnknownYear

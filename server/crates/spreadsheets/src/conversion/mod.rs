@@ -17,7 +17,6 @@ use uuid::Uuid;
 pub use report::{
     ImportReport, ImportWarning, ImportWarningCode, InvestedTotal, SkipReason, SkippedRow,
 };
-pub(crate) use row_reader::split_list_items;
 
 use crate::error::ImportError;
 use crate::mapping::{ColumnMapping, ResolvedColumn, resolve_columns};
@@ -112,8 +111,8 @@ fn sum_prices_paid(pieces: &[PieceRecord]) -> Vec<InvestedTotal> {
             *totals.entry(&piece.currency).or_default() += price;
         }
     }
-    let totals = totals.into_iter();
     totals
+        .into_iter()
         .map(|(currency, amount)| InvestedTotal {
             currency: currency.to_owned(),
             amount,

@@ -10,6 +10,10 @@ use crate::table::DataSheet;
 use crate::values::amount::parse_quantity;
 use crate::values::date::DateText;
 
+const MAX_MINT_MARK_LENGTH: usize = 40;
+const MAX_SERIAL_NUMBER_LENGTH: usize = 60;
+const MAX_DETAIL_LENGTH: usize = 120;
+
 pub fn read_piece(
     reader: &mut RowReader,
     sheet: &DataSheet,
@@ -34,19 +38,19 @@ pub fn read_piece(
         year_label,
         condition,
         grade_label,
-        mint_mark: reader.read_text(ImportField::MintMark, 40),
-        catalog_reference: reader.read_text(ImportField::CatalogReference, 120),
-        composition: reader.read_text(ImportField::Composition, 120),
+        mint_mark: reader.read_text(ImportField::MintMark, MAX_MINT_MARK_LENGTH),
+        catalog_reference: reader.read_text(ImportField::CatalogReference, MAX_DETAIL_LENGTH),
+        composition: reader.read_text(ImportField::Composition, MAX_DETAIL_LENGTH),
         quantity,
         price_paid: prices.price_paid,
         selling_price: prices.selling_price,
         currency: prices.currency,
-        acquired_from: reader.read_text(ImportField::AcquiredFrom, 120),
+        acquired_from: reader.read_text(ImportField::AcquiredFrom, MAX_DETAIL_LENGTH),
         acquired_at: reader.parse_cell(ImportField::AcquiredAt, InvalidDate, |cell, column| {
-            DateText::parse(cell.text).to_date(column.date_order)
+            DateText::from_text(cell.text).to_date(column.date_order)
         }),
-        storage_location: reader.read_text(ImportField::StorageLocation, 120),
-        serial_number: reader.read_text(ImportField::SerialNumber, 60),
+        storage_location: reader.read_text(ImportField::StorageLocation, MAX_DETAIL_LENGTH),
+        serial_number: reader.read_text(ImportField::SerialNumber, MAX_SERIAL_NUMBER_LENGTH),
         created_at: read_created_at(reader).map(|created_at| created_at.min(options.now)),
         notes: reader.take_notes(),
     }
@@ -65,7 +69,7 @@ fn read_created_at(reader: &mut RowReader) -> Option<DateTime<Utc>> {
             return Some(timestamp.to_utc()).filter(|timestamp| timestamp.year() > 0);
         }
         // Noon UTC falls on the same date in almost every time zone.
-        let date = DateText::parse(cell.text).to_date(column.date_order)?;
+        let date = DateText::from_text(cell.text).to_date(column.date_order)?;
         Some(date.and_time(NaiveTime::from_hms_opt(12, 0, 0)?).and_utc())
     })
 }

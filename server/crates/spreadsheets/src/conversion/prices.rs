@@ -101,7 +101,7 @@ fn read_price<'a>(
 ) -> Option<Price<'a>> {
     let cell = reader.get_cell(field)?;
     let (exact_amount, currency) = reader.parse_cell(field, InvalidAmount, |cell, column| {
-        let text = AmountText::parse(cell.text)?;
+        let text = AmountText::from_text(cell.text)?;
         let separator = if cell.is_number {
             DecimalSeparator::Point
         } else {

@@ -5,9 +5,8 @@ use super::notes::{Note, NoteKind, join_notes};
 use crate::mapping::{ImportField, ResolvedColumn};
 use crate::reading::{Cell, Row};
 use crate::values::keywords::{Ownership, parse_ownership};
+use crate::values::lists::{split_list_items, split_list_names};
 use crate::values::text::truncate_text;
-
-const MAX_LIST_COUNT: usize = 20;
 
 /// Gives access to the cells of one row by field, and collects the row's
 /// notes and warnings.
@@ -20,12 +19,6 @@ pub struct RowReader<'a> {
     warnings: Vec<(ImportWarningCode, Cell<'a>)>,
 }
 
-/// Splits a Colnect cell such as "[1],[2]", which has one item per list.
-pub fn split_list_items(text: &str) -> Option<Vec<&str>> {
-    let items = text.strip_prefix('[')?.strip_suffix(']')?;
-    Some(items.splitn(MAX_LIST_COUNT, "],[").map(str::trim).collect())
-}
-
 impl<'a> RowReader<'a> {
     pub fn new(row: &'a Row, columns: &'a [ResolvedColumn<'a>]) -> Self {
         let mut reader = Self {
@@ -35,13 +28,11 @@ impl<'a> RowReader<'a> {
             cells: row
                 .cells()
                 .map(|cell| (columns[cell.column_index].field, cell))
+                .filter(|(field, _)| *field != ImportField::Ignore)
                 .collect(),
             notes: Vec::new(),
             warnings: Vec::new(),
         };
-        reader
-            .cells
-            .retain(|(field, _)| *field != ImportField::Ignore);
         if let Some(cell) = reader.get_cell(ImportField::ExportedId) {
             match cell.text.parse() {
                 Ok(id) => reader.exported_id = Some(id),
@@ -57,13 +48,12 @@ impl<'a> RowReader<'a> {
     /// A status can name several lists ("Collection,Swap"). The items for the
     /// owned list become the row's values, and the other items become notes.
     fn select_owned_list(&mut self, status: Cell<'a>) {
-        let list_names: Vec<&str> = status
-            .text
-            .splitn(MAX_LIST_COUNT, ',')
-            .map(str::trim)
-            .collect();
+        let list_names: Vec<&str> = split_list_names(status.text).collect();
         let ownerships = list_names.iter().map(|name| parse_ownership(name));
-        let (ownership, selected_index) = ownerships.zip(0..).min().expect("splitn yields an item");
+        let (ownership, selected_index) = ownerships
+            .zip(0..)
+            .min()
+            .expect("a status has at least one name");
         self.ownership = ownership;
         if ownership != Ownership::Owned || list_names.len() > 1 {
             self.add_note(status);
@@ -99,12 +89,7 @@ impl<'a> RowReader<'a> {
     pub fn get_cells(&self, field: ImportField) -> impl Iterator<Item = Cell<'a>> {
         self.cells
             .iter()
-            .filter(move |entry| entry.0 == field)
-            .map(|entry| entry.1)
-    }
-
-    pub fn has_column(&self, field: ImportField) -> bool {
-        self.columns.iter().any(|column| column.field == field)
+            .filter_map(move |&(cell_field, cell)| (cell_field == field).then_some(cell))
     }
 
     pub fn read_text(&mut self, field: ImportField, max_length: usize) -> Option<String> {
@@ -121,15 +106,15 @@ impl<'a> RowReader<'a> {
         format!("{}…", truncate_text(cell.text, max_length - 1))
     }
 
-    /// Parses the cell of `field`. If `parse` fails, the cell is rejected with `code`.
+    /// Parses the cell of `field`. If `parse_value` fails, the cell is rejected with `code`.
     pub fn parse_cell<Value>(
         &mut self,
         field: ImportField,
         code: ImportWarningCode,
-        parse: impl FnOnce(Cell, &ResolvedColumn) -> Option<Value>,
+        parse_value: impl FnOnce(Cell, &ResolvedColumn) -> Option<Value>,
     ) -> Option<Value> {
         let cell = self.get_cell(field)?;
-        let value = parse(cell, &self.columns[cell.column_index]);
+        let value = parse_value(cell, &self.columns[cell.column_index]);
         if value.is_none() {
             self.reject_cell(cell, code);
         }

@@ -28,11 +28,7 @@ pub fn find_skip_reason(
 
     if is_repeated_header(row, reader) {
         Some(SkipReason::RepeatedHeader)
-    } else if row
-        .cells()
-        .next()
-        .is_some_and(|cell| is_total_label(cell.text))
-    {
+    } else if is_total_row(row) {
         Some(SkipReason::TotalRow)
     } else if !has_piece_name(reader) || is_heading(row, reader) {
         Some(SkipReason::MissingDenomination)
@@ -48,6 +44,12 @@ pub fn find_skip_reason(
 fn is_repeated_header(row: &Row, reader: &RowReader) -> bool {
     row.cells()
         .all(|cell| cell.text == reader.columns[cell.column_index].header)
+}
+
+fn is_total_row(row: &Row) -> bool {
+    row.cells()
+        .next()
+        .is_some_and(|cell| is_total_label(cell.text))
 }
 
 fn has_piece_name(reader: &RowReader) -> bool {

@@ -4,7 +4,6 @@ use std::sync::LazyLock;
 
 use super::ImportField;
 use super::rules::{RULES, Requirement, ValueKind};
-use crate::conversion::split_list_items;
 use crate::export::EXPORT_COLUMNS;
 use crate::table::Table;
 use crate::values::currency::is_currency;
@@ -12,6 +11,7 @@ use crate::values::date::{DateOrder, DateText};
 use crate::values::denomination::{extract_denomination, is_bare_number, starts_with_denomination};
 use crate::values::grade::parse_grade;
 use crate::values::keywords::{Ownership, find_piece_type, parse_ownership};
+use crate::values::lists::{split_list_items, split_list_names};
 use crate::values::text::fold_text;
 
 const SAMPLE_SIZE: usize = 200;
@@ -229,9 +229,9 @@ fn is_of_kind(text: &str, kind: ValueKind) -> bool {
         // Colnect writes "[]" for an ungraded piece.
         ValueKind::Grade => parse_grade(text).is_some() || split_list_items(text).is_some(),
         ValueKind::NonNumeric => !is_bare_number(text),
-        ValueKind::OwnershipStatus => text
-            .split(',')
-            .any(|name| parse_ownership(name) != Ownership::Unknown),
+        ValueKind::OwnershipStatus => {
+            split_list_names(text).any(|name| parse_ownership(name) != Ownership::Unknown)
+        }
         ValueKind::TypeName => find_piece_type(text).is_some(),
         ValueKind::UnitName => {
             // Numista appends the period: "Peseta (1868-2001)".
@@ -239,6 +239,8 @@ fn is_of_kind(text: &str, kind: ValueKind) -> bool {
             !text.contains(char::is_numeric)
                 && text.split_whitespace().count() <= MAX_UNIT_WORD_COUNT
         }
-        ValueKind::YearWithoutDay => DateText::parse(text).to_date(DateOrder::DayFirst).is_none(),
+        ValueKind::YearWithoutDay => DateText::from_text(text)
+            .to_date(DateOrder::DayFirst)
+            .is_none(),
     }
 }

@@ -7,6 +7,7 @@ use crate::values::FormatEvidence;
 use crate::values::amount::{AmountText, DecimalSeparator};
 use crate::values::currency::{find_header_currency, parse_currency};
 use crate::values::date::{DateOrder, DateText};
+use crate::values::lists::split_list_items;
 use crate::values::text::abbreviate_text;
 
 /// A currency that fewer amounts state is an exception, not the column's currency.
@@ -26,6 +27,19 @@ pub struct FormatInference<Format> {
 }
 
 impl<Format: Copy + PartialEq> FormatInference<Format> {
+    fn add_evidence(&mut self, evidence: FormatEvidence<Format>, row_number: u32, text: &str) {
+        match evidence {
+            FormatEvidence::Requires(format) if !self.required_formats.contains(&format) => {
+                self.required_formats.push(format);
+            }
+            FormatEvidence::Ambiguous if self.first_ambiguous_value.is_none() => {
+                let text = abbreviate_text(text);
+                self.first_ambiguous_value = Some(AmbiguousValue { row_number, text });
+            }
+            _ => {}
+        }
+    }
+
     /// Returns the format for the column's ambiguous values, `Ok(None)` if it
     /// has none, or the first of them if the other values do not decide.
     pub fn resolve_format(&self) -> Result<Option<Format>, AmbiguousValue> {
@@ -42,7 +56,7 @@ pub fn infer_decimal_separators(
     includes_column: impl Fn(usize) -> bool,
 ) -> Vec<FormatInference<DecimalSeparator>> {
     infer_formats(table, includes_column, |text| {
-        AmountText::parse(text).map_or(FormatEvidence::Neutral, |amount| amount.get_evidence())
+        AmountText::from_text(text).map_or(FormatEvidence::Neutral, |amount| amount.get_evidence())
     })
 }
 
@@ -51,7 +65,7 @@ pub fn infer_date_orders(
     includes_column: impl Fn(usize) -> bool,
 ) -> Vec<FormatInference<DateOrder>> {
     infer_formats(table, includes_column, |text| {
-        DateText::parse(text).get_evidence()
+        DateText::from_text(text).get_evidence()
     })
 }
 
@@ -69,20 +83,9 @@ fn infer_formats<Format: Copy + PartialEq>(
     for row in table.rows() {
         for cell in row.cells().filter(is_relevant) {
             let inference = &mut inferences[cell.column_index];
-            match get_evidence(cell.text) {
-                FormatEvidence::Requires(format)
-                    if !inference.required_formats.contains(&format) =>
-                {
-                    inference.required_formats.push(format);
-                }
-                FormatEvidence::Ambiguous if inference.first_ambiguous_value.is_none() => {
-                    let text = abbreviate_text(cell.text);
-                    inference.first_ambiguous_value = Some(AmbiguousValue {
-                        row_number: row.number,
-                        text,
-                    });
-                }
-                _ => {}
+            let items = split_list_items(cell.text);
+            for text in items.as_deref().unwrap_or(&[cell.text]) {
+                inference.add_evidence(get_evidence(text), row.number, text);
             }
         }
     }
@@ -118,7 +121,7 @@ pub fn infer_currencies(
 fn find_value_currency(values: &[&str], default_currency: &str) -> Option<String> {
     let amounts: Vec<AmountText> = values
         .iter()
-        .filter_map(|text| AmountText::parse(text))
+        .filter_map(|text| AmountText::from_text(text))
         .collect();
     let currencies: Vec<String> = amounts
         .iter()

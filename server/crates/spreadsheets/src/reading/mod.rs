@@ -3,6 +3,7 @@
 mod csv_file;
 mod row;
 mod xlsx_file;
+mod xlsx_parts;
 
 pub use row::{Cell, Row};
 
@@ -38,12 +39,12 @@ struct SheetBuilder {
 
 impl SheetBuilder {
     fn add_cell(&mut self, row_number: u32, cell: Cell) -> Result<(), ImportError> {
+        self.total_text_bytes += cell.text.len();
+        check_limit(self.total_text_bytes, MAX_TEXT_BYTES, "bytes of cell text")?;
         let text = cell.text.trim();
         if text.is_empty() {
             return Ok(());
         }
-        self.total_text_bytes += text.len();
-        check_limit(self.total_text_bytes, MAX_TEXT_BYTES, "bytes of cell text")?;
 
         if self.rows.last().is_none_or(|row| row.number != row_number) {
             self.start_row(row_number)?;

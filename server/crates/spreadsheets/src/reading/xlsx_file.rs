@@ -1,21 +1,37 @@
 use std::borrow::Cow;
-use std::io::{self, Cursor, Read};
+use std::cell::RefCell;
+use std::collections::HashSet;
+use std::io::{self, Cursor, Read, Seek, SeekFrom};
 
 use calamine::{DataRef, Reader, SheetType, Xlsx};
 use rust_decimal::Decimal;
 use rust_decimal::prelude::FromPrimitive;
-use zip::ZipArchive;
 
+use super::xlsx_parts::check_parts;
 use super::{Cell, Sheet, SheetBuilder};
 use crate::error::{ImportError, check_limit};
-use crate::limits::{
-    MAX_EXPANDED_BYTES, MAX_METADATA_PART_BYTES, MAX_SHARED_STRINGS_BYTES, MAX_SHEET_COUNT,
-};
+use crate::limits::MAX_SHEET_COUNT;
 use crate::values::text::abbreviate_text;
 
+/// A cursor whose position stays readable while calamine owns it.
+struct SharedCursor<'a>(&'a RefCell<Cursor<&'a [u8]>>);
+
+impl Read for SharedCursor<'_> {
+    fn read(&mut self, buffer: &mut [u8]) -> io::Result<usize> {
+        self.0.borrow_mut().read(buffer)
+    }
+}
+
+impl Seek for SharedCursor<'_> {
+    fn seek(&mut self, position: SeekFrom) -> io::Result<u64> {
+        self.0.borrow_mut().seek(position)
+    }
+}
+
 pub fn read_xlsx(bytes: &[u8]) -> Result<Vec<Sheet>, ImportError> {
-    check_expanded_size(bytes)?;
-    let mut workbook = Xlsx::new(Cursor::new(bytes)).map_err(ImportError::from_cause)?;
+    check_parts(bytes)?;
+    let cursor = RefCell::new(Cursor::new(bytes));
+    let mut workbook = Xlsx::new(SharedCursor(&cursor)).map_err(ImportError::from_cause)?;
     let sheet_names: Vec<String> = workbook
         .sheets_metadata()
         .iter()
@@ -26,11 +42,18 @@ pub fn read_xlsx(bytes: &[u8]) -> Result<Vec<Sheet>, ImportError> {
 
     let mut builder = SheetBuilder::default();
     let mut sheets = Vec::new();
+    let mut sheet_offsets = HashSet::new();
     for name in sheet_names {
         // `worksheet_range` would allocate the whole bounding box of a sparse sheet.
         let mut reader = workbook
             .worksheet_cells_reader(&name)
             .map_err(ImportError::from_cause)?;
+        let name = abbreviate_text(&name);
+        // The size limit counts a part once, so it must not be parsed for several sheets.
+        if !sheet_offsets.insert(cursor.borrow().position()) {
+            let cause = format!("sheet {name:?} refers to the part of another sheet");
+            return Err(ImportError::Unreadable(cause));
+        }
         while let Some(source) = reader.next_cell().map_err(ImportError::from_cause)? {
             let (row_index, column_index) = source.get_position();
             let cell = Cell {
@@ -40,44 +63,9 @@ pub fn read_xlsx(bytes: &[u8]) -> Result<Vec<Sheet>, ImportError> {
             };
             builder.add_cell(row_index.saturating_add(1), cell)?;
         }
-        sheets.push(builder.finish_sheet(Some(abbreviate_text(&name))));
+        sheets.push(builder.finish_sheet(Some(name)));
     }
     Ok(sheets)
-}
-
-/// Decompresses every part into a sink, since the declared sizes can be false.
-fn check_expanded_size(bytes: &[u8]) -> Result<(), ImportError> {
-    let mut archive = ZipArchive::new(Cursor::new(bytes)).map_err(ImportError::from_cause)?;
-    let mut total_bytes = 0;
-    for index in 0..archive.len() {
-        let part = archive.by_index(index).map_err(ImportError::from_cause)?;
-        let part_limit = get_part_limit(part.name_raw());
-        let part_bytes = io::copy(&mut part.take(part_limit as u64 + 1), &mut io::sink())
-            .map_err(ImportError::from_cause)? as usize;
-        total_bytes += part_bytes;
-        check_limit(
-            part_bytes,
-            part_limit,
-            "decompressed bytes in one workbook part",
-        )?;
-        check_limit(total_bytes, MAX_EXPANDED_BYTES, "decompressed bytes")?;
-    }
-    Ok(())
-}
-
-fn get_part_limit(part_name: &[u8]) -> usize {
-    let part_name = part_name.to_ascii_lowercase();
-    let has_suffix = |suffix: &str| part_name.ends_with(suffix.as_bytes());
-    if has_suffix("sharedstrings.xml") {
-        MAX_SHARED_STRINGS_BYTES
-    } else if has_suffix("styles.xml")
-        || has_suffix("workbook.xml")
-        || has_suffix("workbook.xml.rels")
-    {
-        MAX_METADATA_PART_BYTES
-    } else {
-        MAX_EXPANDED_BYTES
-    }
 }
 
 fn format_value<'a>(value: &'a DataRef) -> Cow<'a, str> {

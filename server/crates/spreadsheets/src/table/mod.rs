@@ -98,19 +98,21 @@ impl Table {
     /// Returns the table's column index for each header of a sheet. A header
     /// that the sheet repeats gets one column per occurrence.
     fn merge_headers(&mut self, headers: Vec<String>) -> Result<Vec<usize>, ImportError> {
-        let existing_keys: Vec<String> = self
+        let mut unmatched_keys: Vec<(usize, String)> = self
             .headers
             .iter()
             .map(|header| fold_text(header))
+            .enumerate()
             .collect();
         let mut indexes = Vec::new();
         for header in headers {
             let key = fold_text(&header);
-            let existing_index = (0..existing_keys.len())
-                .find(|index| existing_keys[*index] == key && !indexes.contains(index));
-            indexes.push(existing_index.unwrap_or(self.headers.len()));
-            if existing_index.is_none() {
-                self.headers.push(header);
+            match unmatched_keys.iter().position(|(_, other)| *other == key) {
+                Some(position) => indexes.push(unmatched_keys.remove(position).0),
+                None => {
+                    indexes.push(self.headers.len());
+                    self.headers.push(header);
+                }
             }
         }
         check_limit(self.headers.len(), MAX_COLUMN_COUNT, "columns")?;

@@ -37,7 +37,7 @@ pub struct AmountText {
 }
 
 impl AmountText {
-    pub fn parse(text: &str) -> Option<Self> {
+    pub fn from_text(text: &str) -> Option<Self> {
         let text = fold_text(text);
         let number = NUMBER_SPAN.find(&text)?;
         let currency_text = match (text[..number.start()].trim(), text[number.end()..].trim()) {
@@ -83,7 +83,7 @@ fn parse_number(text: &str, pattern: &Regex, separator: char) -> Option<Decimal>
 
 /// Parses a count from 0 to 99,999. A count has no fraction, so "10.000" is ten thousand.
 pub fn parse_quantity(text: &str) -> Option<i32> {
-    let amount = AmountText::parse(text).filter(|amount| amount.currency_text.is_none())?;
+    let amount = AmountText::from_text(text).filter(|amount| amount.currency_text.is_none())?;
     let quantity = amount.point_value.max(amount.comma_value)?;
     quantity
         .to_i32()

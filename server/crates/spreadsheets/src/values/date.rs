@@ -50,7 +50,7 @@ pub struct DateText {
 }
 
 impl DateText {
-    pub fn parse(text: &str) -> Self {
+    pub fn from_text(text: &str) -> Self {
         let text = fold_text(text);
         let text = TIME_SUFFIX.replace(&text, "");
         let tokens: Vec<&str> = TOKEN

@@ -6,6 +6,7 @@ pub mod date;
 pub mod denomination;
 pub mod grade;
 pub mod keywords;
+pub mod lists;
 pub mod text;
 pub mod year;
 

@@ -59,7 +59,7 @@ pub fn parse_year(text: &str, current_year: i32) -> Option<i32> {
     if let Some(year) = capture_number(&BEFORE_COMMON_ERA, &label) {
         return Some(-year).filter(is_valid);
     }
-    if let Some(date) = DateText::parse(text).to_date(DateOrder::DayFirst) {
+    if let Some(date) = DateText::from_text(text).to_date(DateOrder::DayFirst) {
         // A two-digit year does not state the century of a piece.
         return Some(date.year())
             .filter(|year| is_valid(year) && label.contains(&year.to_string()));

@@ -12,12 +12,12 @@ const FIXTURES: [(&str, u8); 4] = [
     (OPEN_NUMISMAT, b';'),
 ];
 
-/// `transform` receives the text of a fixture and its delimiter.
+/// `transform_file` receives the text of a fixture and its delimiter.
 #[track_caller]
-fn assert_same_pieces<File: AsRef<[u8]>>(transform: impl Fn(&str, u8) -> File) {
+fn assert_same_pieces<File: AsRef<[u8]>>(transform_file: impl Fn(&str, u8) -> File) {
     for (text, delimiter) in FIXTURES {
         assert_eq!(
-            import_file(transform(text, delimiter)).pieces,
+            import_file(transform_file(text, delimiter)).pieces,
             import_file(text).pieces
         );
     }

@@ -2,6 +2,7 @@ mod amounts;
 mod dates;
 mod dialects;
 mod export;
+mod invalid_files;
 mod limits;
 mod mapping;
 mod rows;

@@ -118,6 +118,13 @@ fn colnect_values_of_other_lists_go_to_the_notes() {
 }
 
 #[test]
+fn colnect_list_items_decide_the_decimal_separator() {
+    let file = "Name;List;Price\n1 Sol;Collection;[1.250]\n1 Peso;Collection;[0,75]\n";
+
+    assert_eq!(import_file(file).pieces[0].price_paid, build_amount("1250"));
+}
+
+#[test]
 fn colnect_issue_period_gives_a_label_and_no_year() {
     let piece = &import_file(COLNECT).pieces[0];
 

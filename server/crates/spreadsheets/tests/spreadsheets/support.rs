@@ -1,3 +1,5 @@
+use std::io::{self, Cursor, Read, Write};
+
 use chrono::NaiveDate;
 use exergo_spreadsheets::{
     ColumnMapping, Conversion, ImportError, ImportField, ImportOptions, ImportWarningCode,
@@ -5,11 +7,14 @@ use exergo_spreadsheets::{
 };
 use rust_decimal::Decimal;
 use rust_xlsxwriter::Workbook;
+use zip::write::SimpleFileOptions;
+use zip::{ZipArchive, ZipWriter};
 
 pub const NUMISTA: &str = include_str!("../fixtures/numista.csv");
 pub const COLNECT: &str = include_str!("../fixtures/colnect.csv");
 pub const HOMEMADE: &str = include_str!("../fixtures/homemade-es.csv");
 pub const OPEN_NUMISMAT: &str = include_str!("../fixtures/opennumismat.csv");
+pub const MINIMAL_SHEET: (&str, &[&str]) = ("Coins", &["Country|Denomination", "Peru|1 sol"]);
 
 pub fn build_options() -> ImportOptions {
     ImportOptions {
@@ -74,6 +79,38 @@ pub fn build_workbook(sheets: &[(&str, &[&str])]) -> Workbook {
             .unwrap();
     }
     workbook
+}
+
+/// Saves `workbook` with each pair of old and new text replaced in the names
+/// and the XML of its parts.
+pub fn replace_in_workbook(mut workbook: Workbook, replacements: &[(&str, &str)]) -> Vec<u8> {
+    let replace_text = |text: String| {
+        replacements
+            .iter()
+            .fold(text, |text, (old, new)| text.replace(old, new))
+    };
+    let mut source = ZipArchive::new(Cursor::new(workbook.save_to_buffer().unwrap())).unwrap();
+    let mut target = ZipWriter::new(Cursor::new(Vec::new()));
+    for index in 0..source.len() {
+        let part = source.by_index(index).unwrap();
+        let name = replace_text(String::from_utf8(part.name_raw().to_vec()).unwrap());
+        let xml = replace_text(io::read_to_string(part).unwrap());
+        target
+            .start_file(name, SimpleFileOptions::default())
+            .unwrap();
+        target.write_all(xml.as_bytes()).unwrap();
+    }
+    target.finish().unwrap().into_inner()
+}
+
+/// Builds a ZIP archive whose only part is `part_bytes` spaces.
+pub fn build_archive(part_name: &str, part_bytes: u64) -> Vec<u8> {
+    let mut archive = ZipWriter::new(Cursor::new(Vec::new()));
+    archive
+        .start_file(part_name, SimpleFileOptions::default())
+        .unwrap();
+    io::copy(&mut io::repeat(b' ').take(part_bytes), &mut archive).unwrap();
+    archive.finish().unwrap().into_inner()
 }
 
 pub fn list_skipped_rows(conversion: &Conversion) -> Vec<(u32, SkipReason)> {

@@ -47,6 +47,29 @@ fn sheet_name_gives_the_country_when_no_column_does() {
 }
 
 #[test]
+fn sheet_name_gives_the_country_when_only_another_sheet_has_the_column() {
+    let pieces = import_sheets(&[COINS, ("Francia", &["Nombre|Año", "5 Francos|1960"])]).pieces;
+
+    assert_eq!(pieces[1].country_code.as_deref(), Some("FR"));
+}
+
+#[test]
+fn repeated_header_keeps_one_column_per_occurrence_across_sheets() {
+    let rows: &[&str] = &["Nombre|Año|Caja|Caja", "1 Sol|1950|A|B"];
+
+    let pieces = import_sheets(&[("Monedas", rows), ("Medallas", rows)]).pieces;
+
+    assert_eq!(list_note_lines(&pieces[1]), ["Caja: A", "Caja: B"]);
+}
+
+#[test]
+fn workbook_part_can_have_another_name() {
+    let file = replace_in_workbook(build_workbook(&[COINS]), &[("workbook.xml", "index.xml")]);
+
+    assert_eq!(import_file(file).pieces.len(), 1);
+}
+
+#[test]
 fn summary_sheet_is_skipped_and_reported() {
     let conversion = import_sheets(&[("Por país", &["País|Valor", "Perú|12"]), COINS]);
 

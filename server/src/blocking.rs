@@ -16,21 +16,21 @@ impl BlockingPool {
         Self(Arc::new(Semaphore::new(concurrency.get())))
     }
 
-    pub async fn acquire(&self) -> BlockingPermit {
+    pub async fn acquire_permit(&self) -> BlockingPermit {
         let permit = self.0.clone().acquire_owned().await;
         BlockingPermit(permit.expect("the semaphore is never closed"))
     }
 
-    pub async fn run<T: Send + 'static>(
+    pub async fn run_task<T: Send + 'static>(
         &self,
         task: impl FnOnce() -> T + Send + 'static,
     ) -> anyhow::Result<T> {
-        self.acquire().await.run(task).await
+        self.acquire_permit().await.run_task(task).await
     }
 }
 
 impl BlockingPermit {
-    pub async fn run<T: Send + 'static>(
+    pub async fn run_task<T: Send + 'static>(
         self,
         task: impl FnOnce() -> T + Send + 'static,
     ) -> anyhow::Result<T> {

@@ -23,15 +23,15 @@ impl PasswordHasher {
         }
     }
 
-    pub async fn hash(&self, password: Password) -> anyhow::Result<String> {
+    pub async fn hash_password(&self, password: Password) -> anyhow::Result<String> {
         let cost = self.cost;
         let task = move || bcrypt::non_truncating_hash(password.as_str(), cost);
-        Ok(self.pool.run(task).await??)
+        Ok(self.pool.run_task(task).await??)
     }
 
     /// Without a `password_hash` this returns false after the same amount of work, so that
     /// the response time does not reveal whether an account exists.
-    pub async fn verify(
+    pub async fn verify_password(
         &self,
         password: String,
         password_hash: Option<String>,
@@ -44,7 +44,7 @@ impl PasswordHasher {
             Some(password_hash) => bcrypt::non_truncating_verify(password, &password_hash),
             None => bcrypt::non_truncating_hash(password, cost).map(|_| false),
         };
-        Ok(self.pool.run(task).await??)
+        Ok(self.pool.run_task(task).await??)
     }
 }
 

@@ -127,17 +127,17 @@ impl ApiError {
         }
     }
 
-    pub fn validation_failed(message: impl Into<String>) -> Self {
+    pub fn new_validation_error(message: impl Into<String>) -> Self {
         Self::new(ErrorCode::ValidationFailed, message)
     }
 
     /// The same error for a resource that does not exist and for one that belongs to another user.
-    pub fn not_found(resource_name: &str) -> Self {
+    pub fn new_not_found_error(resource_name: &str) -> Self {
         Self::new(ErrorCode::NotFound, format!("{resource_name} not found"))
     }
 
     /// For an account that was deleted after the request was authenticated.
-    pub fn account_deleted() -> Self {
+    pub fn new_account_deleted_error() -> Self {
         Self::new(ErrorCode::Unauthorized, "the account no longer exists")
     }
 

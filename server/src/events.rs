@@ -42,7 +42,7 @@ impl EventHub {
         }
     }
 
-    fn dispatch(&self, audience: Audience, signal: Signal) {
+    fn dispatch_signal(&self, audience: Audience, signal: Signal) {
         let channels = self.lock_channels();
         let senders = match audience {
             Audience::User(user_id) => Vec::from_iter(channels.get(&user_id)),
@@ -60,7 +60,7 @@ impl EventHub {
 }
 
 impl Subscription {
-    pub async fn receive(&mut self) -> Signal {
+    pub async fn receive_signal(&mut self) -> Signal {
         // The sender outlives its receivers, so an error means that this receiver lagged.
         self.receiver.recv().await.unwrap_or(Signal::Resynchronize)
     }
@@ -79,16 +79,16 @@ impl Drop for Subscription {
 pub async fn relay_notifications(state: AppState, mut listener: NotificationListener) {
     let relay = async {
         loop {
-            match listener.receive().await {
+            match listener.receive_notification().await {
                 Ok(notification) => state
                     .events
-                    .dispatch(notification.audience, notification.signal),
+                    .dispatch_signal(notification.audience, notification.signal),
                 Err(error) => {
                     tracing::warn!("LISTEN was interrupted: {error:#}");
-                    listener = reconnect(&state.database).await;
+                    listener = reconnect_listener(&state.database).await;
                     state
                         .events
-                        .dispatch(Audience::Everyone, Signal::Resynchronize);
+                        .dispatch_signal(Audience::Everyone, Signal::Resynchronize);
                 }
             }
         }
@@ -96,7 +96,7 @@ pub async fn relay_notifications(state: AppState, mut listener: NotificationList
     state.shutdown.run_until_cancelled(relay).await;
 }
 
-async fn reconnect(database: &Database) -> NotificationListener {
+async fn reconnect_listener(database: &Database) -> NotificationListener {
     loop {
         match NotificationListener::connect(database).await {
             Ok(listener) => return listener,
@@ -117,10 +117,10 @@ mod tests {
         let mut subscription = hub.subscribe(Uuid::new_v4());
 
         for _ in 0..=CHANNEL_CAPACITY {
-            hub.dispatch(Audience::Everyone, Signal::Event(ServerEvent::ShopItems));
+            hub.dispatch_signal(Audience::Everyone, Signal::Event(ServerEvent::ShopItems));
         }
 
-        assert_eq!(subscription.receive().await, Signal::Resynchronize);
+        assert_eq!(subscription.receive_signal().await, Signal::Resynchronize);
     }
 
     #[test]

@@ -42,7 +42,7 @@ async fn main() -> anyhow::Result<()> {
         .init();
 
     match Command::parse() {
-        Command::Serve(arguments) => serve(arguments).await?,
+        Command::Serve(arguments) => run_server(arguments).await?,
         Command::GrantSeller { email, database } => grant_seller(&email, &database).await?,
         Command::RotateSyncEpoch(database) => rotate_sync_epoch(&database).await?,
         Command::PrintOpenapi => println!("{}", routes::build_openapi().to_pretty_json()?),
@@ -50,7 +50,7 @@ async fn main() -> anyhow::Result<()> {
     Ok(())
 }
 
-async fn serve(arguments: ServeArguments) -> anyhow::Result<()> {
+async fn run_server(arguments: ServeArguments) -> anyhow::Result<()> {
     let model_directory = &arguments.ocr_model_directory;
     let reader = OcrReader::load(model_directory)
         .with_context(|| format!("cannot load OCR_MODEL_DIRECTORY {model_directory:?}"))?;
@@ -78,7 +78,10 @@ async fn serve(arguments: ServeArguments) -> anyhow::Result<()> {
 }
 
 async fn grant_seller(email: &Email, arguments: &DatabaseArguments) -> anyhow::Result<()> {
-    let mut connection = open_database(arguments).await?.acquire_privileged().await?;
+    let mut connection = open_database(arguments)
+        .await?
+        .acquire_privileged_connection()
+        .await?;
     let is_granted = db::users::grant_seller_role(&mut connection, email).await?;
     ensure!(is_granted, "no account has the email {}", email.as_str());
     println!("{} is now a seller", email.as_str());
@@ -86,7 +89,10 @@ async fn grant_seller(email: &Email, arguments: &DatabaseArguments) -> anyhow::R
 }
 
 async fn rotate_sync_epoch(arguments: &DatabaseArguments) -> anyhow::Result<()> {
-    let mut connection = open_database(arguments).await?.acquire_privileged().await?;
+    let mut connection = open_database(arguments)
+        .await?
+        .acquire_privileged_connection()
+        .await?;
     let sync_epoch = db::installation::rotate_sync_epoch(&mut connection).await?;
     println!("the sync epoch is now {sync_epoch}");
     Ok(())

@@ -23,11 +23,19 @@ const QUEUE_TIMEOUT: Duration = Duration::from_secs(10);
 
 pub trait PieceReader: Send + Sync {
     /// Returns `None` when `images` show nothing legible. Blocks the calling thread.
-    fn read(&self, images: &[RgbImage], language: Language) -> anyhow::Result<Option<Suggestion>>;
+    fn read_images(
+        &self,
+        images: &[RgbImage],
+        language: Language,
+    ) -> anyhow::Result<Option<Suggestion>>;
 }
 
 impl PieceReader for OcrReader {
-    fn read(&self, images: &[RgbImage], language: Language) -> anyhow::Result<Option<Suggestion>> {
+    fn read_images(
+        &self,
+        images: &[RgbImage],
+        language: Language,
+    ) -> anyhow::Result<Option<Suggestion>> {
         let reading = self.read_piece(images, language)?;
         Ok(reading.map(|reading| Suggestion {
             piece_type: reading.piece_type,
@@ -61,17 +69,17 @@ impl Analyzer {
     }
 
     /// Waits for the reader without a time limit.
-    pub async fn analyze(
+    pub async fn analyze_photos(
         &self,
         files: Vec<File>,
         language: Language,
     ) -> ApiResult<Option<Suggestion>> {
-        let permit = self.pool.acquire().await;
+        let permit = self.pool.acquire_permit().await;
         self.read_files(permit, files, language).await
     }
 
     /// Fails with `reader_busy` when the queue is full or does not advance in time.
-    pub async fn try_analyze(
+    pub async fn try_analyze_photos(
         &self,
         files: Vec<File>,
         language: Language,
@@ -82,7 +90,7 @@ impl Analyzer {
                 "the analysis queue is full",
             ));
         };
-        let Ok(permit) = timeout(QUEUE_TIMEOUT, self.pool.acquire()).await else {
+        let Ok(permit) = timeout(QUEUE_TIMEOUT, self.pool.acquire_permit()).await else {
             let message = format!("the analysis did not start within {QUEUE_TIMEOUT:?}");
             return Err(ApiError::new(ErrorCode::ReaderBusy, message));
         };
@@ -101,9 +109,9 @@ impl Analyzer {
                 .into_iter()
                 .map(decode_file)
                 .collect::<ApiResult<Vec<_>>>()?;
-            Ok(reader.read(&images, language)?)
+            Ok(reader.read_images(&images, language)?)
         };
-        permit.run(task).await?
+        permit.run_task(task).await?
     }
 }
 

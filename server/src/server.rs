@@ -41,8 +41,10 @@ impl Server {
         reader: Arc<dyn PieceReader>,
         mailer: Arc<dyn Mailer>,
     ) -> anyhow::Result<Self> {
-        let installation_id =
-            db::installation::get_id(&mut *database.acquire_privileged().await?).await?;
+        let installation_id = db::installation::get_installation_id(
+            &mut *database.acquire_privileged_connection().await?,
+        )
+        .await?;
         let storage_directory = &config.storage_directory;
         let storage = PhotoStorage::open(storage_directory, installation_id)
             .await
@@ -92,13 +94,13 @@ impl Server {
             tokio::time::sleep(SHUTDOWN_TIMEOUT).await;
         };
         tokio::select! {
-            result = self.run() => result?,
+            result = self.run_services() => result?,
             () = shutdown_deadline => tracing::warn!("shutdown exceeded {SHUTDOWN_TIMEOUT:?}"),
         }
         Ok(())
     }
 
-    async fn run(self) -> anyhow::Result<()> {
+    async fn run_services(self) -> anyhow::Result<()> {
         let state = self.state;
         let relay = tokio::spawn(events::relay_notifications(
             state.clone(),

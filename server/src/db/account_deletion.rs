@@ -18,8 +18,11 @@ pub struct CancelledOrder {
     pub buyer_id: Uuid,
 }
 
-/// The transaction must hold [`super::users::lock`].
-pub async fn delete(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<DeletedAccount> {
+/// The transaction must hold [`super::users::lock_user`].
+pub async fn delete_account(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+) -> sqlx::Result<DeletedAccount> {
     let item_ids = list_affected_item_ids(connection, user_id).await?;
     stock::lock_items(connection, &item_ids).await?;
     let counterparty_ids = lock_orders(connection, user_id).await?;
@@ -33,7 +36,7 @@ pub async fn delete(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Resul
     .fetch_all(&mut *connection)
     .await?;
 
-    events::publish(connection, &counterparty_ids, ServerEvent::Orders).await?;
+    events::publish_event(connection, &counterparty_ids, ServerEvent::Orders).await?;
     events::publish_to_sharing_peers(connection, user_id).await?;
     events::publish_session_revocation(connection, user_id).await?;
     if !item_ids.is_empty() {
@@ -92,7 +95,7 @@ async fn release_reserved_stock(connection: &mut PgConnection, buyer_id: Uuid) -
     )
     .fetch_all(&mut *connection)
     .await?;
-    stock::release(connection, &order_ids).await
+    stock::release_stock(connection, &order_ids).await
 }
 
 async fn cancel_received_orders(

@@ -17,17 +17,17 @@ const CHANNEL: &str = "exergo_events";
 /// How long the listener may receive nothing before it checks its connection.
 const PROBE_INTERVAL: Duration = Duration::from_secs(30);
 
-pub async fn publish(
+pub async fn publish_event(
     connection: &mut PgConnection,
     user_ids: &[Uuid],
     event: ServerEvent,
 ) -> sqlx::Result<()> {
     let audiences = user_ids.iter().copied().map(Audience::User);
-    notify(connection, audiences, Signal::Event(event)).await
+    publish_signal(connection, audiences, Signal::Event(event)).await
 }
 
 pub async fn publish_shop_change(connection: &mut PgConnection) -> sqlx::Result<()> {
-    notify(
+    publish_signal(
         connection,
         [Audience::Everyone],
         Signal::Event(ServerEvent::ShopItems),
@@ -39,7 +39,7 @@ pub async fn publish_session_revocation(
     connection: &mut PgConnection,
     user_id: Uuid,
 ) -> sqlx::Result<()> {
-    notify(
+    publish_signal(
         connection,
         [Audience::User(user_id)],
         Signal::SessionsRevoked,
@@ -53,7 +53,7 @@ pub async fn publish_piece_change(
     owner_id: Uuid,
     visibility: Visibility,
 ) -> sqlx::Result<()> {
-    publish(connection, &[owner_id], ServerEvent::Pieces).await?;
+    publish_event(connection, &[owner_id], ServerEvent::Pieces).await?;
     publish_to_viewers(connection, owner_id, visibility).await
 }
 
@@ -75,7 +75,7 @@ pub async fn publish_to_viewers(
     )
     .fetch_all(&mut *connection)
     .await?;
-    publish(connection, &viewer_ids, ServerEvent::SharedCollections).await
+    publish_event(connection, &viewer_ids, ServerEvent::SharedCollections).await
 }
 
 /// Tells the users whose sharing screens list this user, as an owner or as a viewer.
@@ -89,11 +89,11 @@ pub async fn publish_to_sharing_peers(
     )
     .fetch_all(&mut *connection)
     .await?;
-    publish(connection, &owner_ids, ServerEvent::ShareCode).await?;
+    publish_event(connection, &owner_ids, ServerEvent::ShareCode).await?;
     publish_to_viewers(connection, user_id, Visibility::Viewers).await
 }
 
-async fn notify(
+async fn publish_signal(
     connection: &mut PgConnection,
     audiences: impl IntoIterator<Item = Audience>,
     signal: Signal,
@@ -132,7 +132,7 @@ impl NotificationListener {
     }
 
     /// After an error, notifications may have been missed and the listener must be replaced.
-    pub async fn receive(&mut self) -> anyhow::Result<Notification> {
+    pub async fn receive_notification(&mut self) -> anyhow::Result<Notification> {
         loop {
             if let Ok(result) = timeout(PROBE_INTERVAL, self.0.try_recv()).await {
                 let notification = result?.context("the connection was closed")?;

@@ -1,7 +1,7 @@
 use sqlx::{PgConnection, query_scalar};
 use uuid::Uuid;
 
-pub async fn get_id(connection: &mut PgConnection) -> sqlx::Result<Uuid> {
+pub async fn get_installation_id(connection: &mut PgConnection) -> sqlx::Result<Uuid> {
     query_scalar!("SELECT id FROM installation")
         .fetch_one(connection)
         .await

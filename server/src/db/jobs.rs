@@ -24,7 +24,7 @@ pub fn open_queue<Payload>(database: &Database, queue_name: &str) -> PostgresSto
     PostgresStorage::new(&database.privileged_pool).with_config(config)
 }
 
-pub async fn insert(
+pub async fn insert_job(
     connection: &mut PgConnection,
     queue_name: &str,
     payload: &impl Serialize,
@@ -37,7 +37,7 @@ pub async fn insert(
 }
 
 /// Deletes finished jobs and the records of stopped workers, which apalis would keep forever.
-pub async fn delete_finished(connection: &mut PgConnection) -> sqlx::Result<()> {
+pub async fn delete_finished_jobs(connection: &mut PgConnection) -> sqlx::Result<()> {
     // Not compile-checked, because these tables come from apalis's own migrations.
     sqlx::query("DELETE FROM apalis.jobs WHERE status IN ('Done', 'Killed')")
         .execute(&mut *connection)

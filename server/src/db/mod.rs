@@ -1,7 +1,7 @@
 //! All SQL. Functions take a connection, so the caller decides the transaction and the role.
 //!
-//! Transactions lock rows in one order: the user ([`users::lock`]), then shop items by id, then
-//! orders by id.
+//! Transactions lock rows in one order: the user ([`users::lock_user`]), then shop items by id,
+//! then orders by id.
 
 pub mod account_deletion;
 pub mod events;
@@ -69,7 +69,10 @@ impl Database {
     }
 
     /// Begins a transaction that can read and write only what the user with `user_id` may.
-    pub async fn begin_as(&self, user_id: Uuid) -> sqlx::Result<PgTransaction<'static>> {
+    pub async fn begin_user_transaction(
+        &self,
+        user_id: Uuid,
+    ) -> sqlx::Result<PgTransaction<'static>> {
         let mut transaction = self.request_pool.begin().await?;
         sqlx::query!(
             "SELECT set_config('exergo.user_id', $1, true)",
@@ -82,12 +85,12 @@ impl Database {
 
     /// Begins a transaction without row policies: for authentication, jobs, and the few writes
     /// that change another user's rows.
-    pub async fn begin_privileged(&self) -> sqlx::Result<PgTransaction<'static>> {
+    pub async fn begin_privileged_transaction(&self) -> sqlx::Result<PgTransaction<'static>> {
         self.privileged_pool.begin().await
     }
 
-    /// Like [`Self::begin_privileged`], for statements that commit one by one.
-    pub async fn acquire_privileged(&self) -> sqlx::Result<PoolConnection<Postgres>> {
+    /// Like [`Self::begin_privileged_transaction`], for statements that commit one by one.
+    pub async fn acquire_privileged_connection(&self) -> sqlx::Result<PoolConnection<Postgres>> {
         self.privileged_pool.acquire().await
     }
 

@@ -20,12 +20,15 @@ pub struct OrderKey {
     pub number: i32,
 }
 
-pub async fn find(connection: &mut PgConnection, order_id: Uuid) -> sqlx::Result<Option<Order>> {
-    Ok(find_many(connection, &[order_id]).await?.pop())
+pub async fn find_order(
+    connection: &mut PgConnection,
+    order_id: Uuid,
+) -> sqlx::Result<Option<Order>> {
+    Ok(find_orders(connection, &[order_id]).await?.pop())
 }
 
 /// Returns the orders in the order of `order_ids`.
-pub async fn find_many(
+pub async fn find_orders(
     connection: &mut PgConnection,
     order_ids: &[Uuid],
 ) -> sqlx::Result<Vec<Order>> {
@@ -95,7 +98,7 @@ pub async fn list_ids_of_checkout(
     .await
 }
 
-pub async fn count_open_of_buyer(
+pub async fn count_open_orders(
     connection: &mut PgConnection,
     buyer_id: Uuid,
 ) -> sqlx::Result<usize> {
@@ -108,10 +111,7 @@ pub async fn count_open_of_buyer(
     Ok(count as usize)
 }
 
-pub async fn count_submitted_to_seller(
-    connection: &mut PgConnection,
-    seller_id: Uuid,
-) -> sqlx::Result<i32> {
+pub async fn count_new_orders(connection: &mut PgConnection, seller_id: Uuid) -> sqlx::Result<i32> {
     query_scalar!(
         r#"SELECT count(*)::integer AS "count!"
            FROM orders
@@ -122,7 +122,7 @@ pub async fn count_submitted_to_seller(
     .await
 }
 
-pub async fn insert(
+pub async fn insert_order(
     connection: &mut PgConnection,
     checkout: &Checkout,
     draft: &OrderDraft<'_>,
@@ -168,7 +168,7 @@ pub async fn insert(
 }
 
 /// Locks the order and returns its current status.
-pub async fn lock(
+pub async fn lock_order(
     connection: &mut PgConnection,
     order_id: Uuid,
 ) -> sqlx::Result<Option<OrderStatus>> {

@@ -1,4 +1,4 @@
-//! Photo rows. A transaction that writes one holds [`super::users::lock`] of its owner.
+//! Photo rows. A transaction that writes one holds [`super::users::lock_user`] of its owner.
 
 use sqlx::types::Json;
 use sqlx::{PgConnection, query, query_as, query_scalar};
@@ -18,7 +18,7 @@ pub struct DeletedPhoto {
 }
 
 /// Adds the photo after the other photos of `parent`. Returns `None` when `photo_id` is in use.
-pub async fn insert(
+pub async fn insert_photo(
     connection: &mut PgConnection,
     owner_id: Uuid,
     photo_id: Uuid,
@@ -83,7 +83,7 @@ pub async fn update_positions(
 }
 
 /// Deletes the photo and closes the gap in the positions of its parent.
-pub async fn delete(
+pub async fn delete_photo(
     connection: &mut PgConnection,
     owner_id: Uuid,
     photo_id: Uuid,

@@ -1,4 +1,4 @@
-//! Single pieces. A transaction that writes one holds [`super::users::lock`] of its owner.
+//! Single pieces. A transaction that writes one holds [`super::users::lock_user`] of its owner.
 
 use std::collections::BTreeMap;
 
@@ -12,7 +12,7 @@ use crate::models::piece::{AiStatus, Piece, Suggestion};
 use crate::models::piece_edit::{FieldTimestamps, PieceField};
 use crate::models::timestamp::Timestamp;
 
-pub async fn find(
+pub async fn find_piece(
     connection: &mut PgConnection,
     owner_id: Uuid,
     piece_id: Uuid,
@@ -76,7 +76,7 @@ pub async fn get_field_timestamps(
 }
 
 /// Returns false when another user's piece has the same id.
-pub async fn insert(
+pub async fn insert_piece(
     connection: &mut PgConnection,
     owner_id: Uuid,
     piece: &Piece,
@@ -99,12 +99,12 @@ pub async fn insert(
         return Ok(false);
     }
     let timestamps = FieldTimestamps::new(piece.updated_at);
-    update(connection, owner_id, piece, &timestamps).await?;
+    update_piece(connection, owner_id, piece, &timestamps).await?;
     Ok(true)
 }
 
 /// Writes the fields of `piece` under a new revision. Its photos are not written.
-pub async fn update(
+pub async fn update_piece(
     connection: &mut PgConnection,
     owner_id: Uuid,
     piece: &Piece,
@@ -124,7 +124,7 @@ pub async fn update(
         owner_id,
         piece.id,
         revision,
-        timestamps.newest().to_utc(),
+        timestamps.find_newest_timestamp().to_utc(),
         Json(&timestamps.edited) as _,
         piece.piece_type as PieceType,
         piece.denomination,
@@ -174,7 +174,7 @@ pub async fn bump_revision(
 }
 
 /// Replaces the pieces with tombstones and returns the storage keys of their photos.
-pub async fn delete_many(
+pub async fn delete_pieces(
     connection: &mut PgConnection,
     owner_id: Uuid,
     piece_ids: &[Uuid],

@@ -33,7 +33,10 @@ pub async fn record_attempt(
 }
 
 /// Uncounts an attempt that succeeded. Earlier failures stay counted.
-pub async fn refund_attempt(connection: &mut PgConnection, limit: &RateLimit) -> sqlx::Result<()> {
+pub async fn decrement_attempt_count(
+    connection: &mut PgConnection,
+    limit: &RateLimit,
+) -> sqlx::Result<()> {
     query!(
         "UPDATE rate_limits SET attempt_count = attempt_count - 1
          WHERE key_hash = $1 AND attempt_count > 0",
@@ -44,7 +47,7 @@ pub async fn refund_attempt(connection: &mut PgConnection, limit: &RateLimit) ->
     Ok(())
 }
 
-pub async fn delete_expired(connection: &mut PgConnection) -> sqlx::Result<()> {
+pub async fn delete_expired_windows(connection: &mut PgConnection) -> sqlx::Result<()> {
     query!("DELETE FROM rate_limits WHERE expires_at <= now()")
         .execute(connection)
         .await?;

@@ -6,7 +6,7 @@ use uuid::Uuid;
 use super::hash_secret;
 use crate::models::session::{MAX_RESET_CODE_ATTEMPTS, RESET_CODE_LIFETIME_MINUTES};
 
-pub async fn replace(
+pub async fn replace_code(
     connection: &mut PgConnection,
     user_id: Uuid,
     reset_code: &str,
@@ -45,7 +45,7 @@ pub async fn record_attempt(
     Ok(is_match == Some(true))
 }
 
-pub async fn delete(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<()> {
+pub async fn delete_code(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<()> {
     query!("DELETE FROM reset_codes WHERE user_id = $1", user_id)
         .execute(connection)
         .await?;

@@ -13,7 +13,7 @@ pub struct SessionRow {
     pub user_id: Uuid,
 }
 
-pub async fn insert(
+pub async fn insert_session(
     connection: &mut PgConnection,
     user_id: Uuid,
     refresh_token: &str,
@@ -32,7 +32,7 @@ pub async fn insert(
 }
 
 /// Restarts the lifetime of the session. Returns `None` when it is revoked or expired.
-pub async fn extend(
+pub async fn extend_session(
     connection: &mut PgConnection,
     refresh_token: &str,
 ) -> sqlx::Result<Option<SessionRow>> {
@@ -66,7 +66,7 @@ pub async fn insert_access_token(
     Ok(())
 }
 
-pub async fn authenticate(
+pub async fn authenticate_user(
     connection: &mut PgConnection,
     access_token: &str,
 ) -> sqlx::Result<Option<AuthenticatedUser>> {
@@ -84,7 +84,7 @@ pub async fn authenticate(
     .await
 }
 
-pub async fn exists(connection: &mut PgConnection, session_id: Uuid) -> sqlx::Result<bool> {
+pub async fn has_session(connection: &mut PgConnection, session_id: Uuid) -> sqlx::Result<bool> {
     query_scalar!(
         r#"SELECT EXISTS (SELECT FROM sessions WHERE id = $1) AS "exists!""#,
         session_id
@@ -93,7 +93,10 @@ pub async fn exists(connection: &mut PgConnection, session_id: Uuid) -> sqlx::Re
     .await
 }
 
-pub async fn revoke(connection: &mut PgConnection, refresh_token: &str) -> sqlx::Result<()> {
+pub async fn revoke_session(
+    connection: &mut PgConnection,
+    refresh_token: &str,
+) -> sqlx::Result<()> {
     let user_id = query_scalar!(
         "DELETE FROM sessions WHERE refresh_token_hash = $1 RETURNING user_id",
         hash_secret(refresh_token)
@@ -106,7 +109,7 @@ pub async fn revoke(connection: &mut PgConnection, refresh_token: &str) -> sqlx:
     Ok(())
 }
 
-pub async fn revoke_all(
+pub async fn revoke_all_sessions(
     connection: &mut PgConnection,
     user_id: Uuid,
     kept_session_id: Option<Uuid>,
@@ -121,7 +124,7 @@ pub async fn revoke_all(
     events::publish_session_revocation(connection, user_id).await
 }
 
-pub async fn delete_expired(connection: &mut PgConnection) -> sqlx::Result<()> {
+pub async fn delete_expired_tokens(connection: &mut PgConnection) -> sqlx::Result<()> {
     query!("DELETE FROM sessions WHERE expires_at <= now()")
         .execute(&mut *connection)
         .await?;

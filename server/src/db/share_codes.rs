@@ -7,7 +7,10 @@ use crate::models::page::{Page, PageSize};
 use crate::models::sharing::{RecencyKey, ShareCode, Viewer};
 
 /// Returns the active code, or the private state when there is none.
-pub async fn get_current(connection: &mut PgConnection, owner_id: Uuid) -> sqlx::Result<ShareCode> {
+pub async fn get_current_code(
+    connection: &mut PgConnection,
+    owner_id: Uuid,
+) -> sqlx::Result<ShareCode> {
     let share_code = query!(
         r#"SELECT code, show_selling_price, created_at,
                (SELECT count(*)::integer FROM share_accesses WHERE owner_id = $1) AS "viewer_count!"
@@ -27,7 +30,7 @@ pub async fn get_current(connection: &mut PgConnection, owner_id: Uuid) -> sqlx:
 }
 
 /// Returns false when `code` has been issued before.
-pub async fn insert(
+pub async fn insert_code(
     connection: &mut PgConnection,
     owner_id: Uuid,
     code: &str,
@@ -62,7 +65,10 @@ pub async fn update_price_visibility(
 }
 
 /// Deactivates the owner's code, removes every access and returns the former viewers' ids.
-pub async fn deactivate(connection: &mut PgConnection, owner_id: Uuid) -> sqlx::Result<Vec<Uuid>> {
+pub async fn deactivate_code(
+    connection: &mut PgConnection,
+    owner_id: Uuid,
+) -> sqlx::Result<Vec<Uuid>> {
     query!(
         "UPDATE share_codes SET active = false WHERE owner_id = $1 AND active",
         owner_id
@@ -104,7 +110,10 @@ pub async fn list_viewers(
 
 /// Returns the owner of `code` if it is active, and keeps it active until the transaction
 /// ends. Privileged.
-pub async fn lock_active(connection: &mut PgConnection, code: &str) -> sqlx::Result<Option<Uuid>> {
+pub async fn lock_active_code(
+    connection: &mut PgConnection,
+    code: &str,
+) -> sqlx::Result<Option<Uuid>> {
     query_scalar!(
         "SELECT owner_id FROM share_codes WHERE code = $1 AND active FOR SHARE",
         code

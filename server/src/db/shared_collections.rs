@@ -7,7 +7,7 @@ use super::prefer_index_order;
 use crate::models::page::{Page, PageSize};
 use crate::models::sharing::{RecencyKey, SharedCollection, SharedPiece};
 
-pub async fn find(
+pub async fn find_collection(
     connection: &mut PgConnection,
     owner_id: Uuid,
 ) -> sqlx::Result<Option<SharedCollection>> {
@@ -24,7 +24,7 @@ pub async fn find(
     .await
 }
 
-pub async fn list(
+pub async fn list_collections(
     connection: &mut PgConnection,
     after: Option<RecencyKey>,
     size: PageSize,

@@ -10,12 +10,15 @@ use crate::models::shop_item::{
     ShopCategory, ShopItem, ShopItemFilter, ShopItemKey, ShopItemStatus, ShopSort,
 };
 
-pub async fn find(connection: &mut PgConnection, item_id: Uuid) -> sqlx::Result<Option<ShopItem>> {
-    Ok(find_many(connection, &[item_id]).await?.pop())
+pub async fn find_item(
+    connection: &mut PgConnection,
+    item_id: Uuid,
+) -> sqlx::Result<Option<ShopItem>> {
+    Ok(find_items(connection, &[item_id]).await?.pop())
 }
 
 /// Returns the items in the order of `item_ids`.
-pub async fn find_many(
+pub async fn find_items(
     connection: &mut PgConnection,
     item_ids: &[Uuid],
 ) -> sqlx::Result<Vec<ShopItem>> {
@@ -95,7 +98,7 @@ fn build_prefix_query(search: &str) -> String {
 }
 
 /// Keeps checkouts from changing the item's stock until the transaction ends.
-pub async fn lock_own(
+pub async fn lock_own_item(
     connection: &mut PgConnection,
     seller_id: Uuid,
     item_id: Uuid,
@@ -111,7 +114,7 @@ pub async fn lock_own(
 }
 
 /// Returns false when an item with the same id exists.
-pub async fn insert(connection: &mut PgConnection, item: &ShopItem) -> sqlx::Result<bool> {
+pub async fn insert_item(connection: &mut PgConnection, item: &ShopItem) -> sqlx::Result<bool> {
     // Only claims the id, so that one statement writes the fields of new and edited items.
     let result = query!(
         "INSERT INTO shop_items (
@@ -129,12 +132,12 @@ pub async fn insert(connection: &mut PgConnection, item: &ShopItem) -> sqlx::Res
     if result.rows_affected() == 0 {
         return Ok(false);
     }
-    update(connection, item).await?;
+    update_item(connection, item).await?;
     Ok(true)
 }
 
 /// Writes the fields of `item`. Its photos are not written.
-pub async fn update(connection: &mut PgConnection, item: &ShopItem) -> sqlx::Result<()> {
+pub async fn update_item(connection: &mut PgConnection, item: &ShopItem) -> sqlx::Result<()> {
     query!(
         "UPDATE shop_items
          SET category = $3, title = $4, description = $5, price = $6, currency = $7, stock = $8,

@@ -24,12 +24,12 @@ pub async fn lock_items(
 }
 
 /// Takes the ordered quantities out of the stock. The items must be locked.
-pub async fn reserve(connection: &mut PgConnection, order_ids: &[Uuid]) -> sqlx::Result<()> {
+pub async fn reserve_stock(connection: &mut PgConnection, order_ids: &[Uuid]) -> sqlx::Result<()> {
     add_ordered_quantities(connection, order_ids, -1).await
 }
 
 /// Returns the ordered quantities to the stock. The items must be locked.
-pub async fn release(connection: &mut PgConnection, order_ids: &[Uuid]) -> sqlx::Result<()> {
+pub async fn release_stock(connection: &mut PgConnection, order_ids: &[Uuid]) -> sqlx::Result<()> {
     add_ordered_quantities(connection, order_ids, 1).await
 }
 

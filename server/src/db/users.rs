@@ -29,7 +29,10 @@ pub struct Credentials {
 }
 
 /// Returns `None` when the email is taken.
-pub async fn insert(connection: &mut PgConnection, user: &NewUser) -> sqlx::Result<Option<Uuid>> {
+pub async fn insert_user(
+    connection: &mut PgConnection,
+    user: &NewUser,
+) -> sqlx::Result<Option<Uuid>> {
     query_scalar!(
         "INSERT INTO users (email, password_hash, display_name, language, default_currency)
          VALUES ($1, $2, $3, $4, $5)
@@ -45,7 +48,7 @@ pub async fn insert(connection: &mut PgConnection, user: &NewUser) -> sqlx::Resu
     .await
 }
 
-pub async fn find(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<Option<User>> {
+pub async fn find_user(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<Option<User>> {
     query_as!(
         User,
         r#"SELECT id, email, display_name, role AS "role: _", language AS "language: _",
@@ -82,7 +85,7 @@ pub async fn find_password_hash(
 
 /// Serialises the writes of one user, including the deletion of the account, until the
 /// transaction ends. Returns false when the account no longer exists.
-pub async fn lock(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<bool> {
+pub async fn lock_user(connection: &mut PgConnection, user_id: Uuid) -> sqlx::Result<bool> {
     let row = query!(
         "SELECT id FROM users WHERE id = $1 FOR NO KEY UPDATE",
         user_id
@@ -138,6 +141,6 @@ pub async fn grant_seller_role(connection: &mut PgConnection, email: &Email) -> 
     )
     .fetch_all(&mut *connection)
     .await?;
-    events::publish(connection, &user_ids, ServerEvent::Account).await?;
+    events::publish_event(connection, &user_ids, ServerEvent::Account).await?;
     Ok(!user_ids.is_empty())
 }

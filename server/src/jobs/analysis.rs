@@ -14,9 +14,9 @@ use crate::reader::MAX_PHOTOS_PER_ANALYSIS;
 use crate::state::AppState;
 
 pub async fn analyze_piece(state: &AppState, owner_id: Uuid, piece_id: Uuid) -> anyhow::Result<()> {
-    let mut connection = state.database.acquire_privileged().await?;
-    let owner = db::users::find(&mut connection, owner_id).await?;
-    let piece = db::pieces::find(&mut connection, owner_id, piece_id).await?;
+    let mut connection = state.database.acquire_privileged_connection().await?;
+    let owner = db::users::find_user(&mut connection, owner_id).await?;
+    let piece = db::pieces::find_piece(&mut connection, owner_id, piece_id).await?;
     drop(connection);
     let (Some(owner), Some(piece)) = (owner, piece.filter(is_analysis_due)) else {
         return Ok(());
@@ -49,7 +49,7 @@ async fn read_photos(
             .await?;
         files.push(file.into_std().await);
     }
-    state.analyzer.analyze(files, language).await
+    state.analyzer.analyze_photos(files, language).await
 }
 
 /// Reloads the piece, since the user may have changed or deleted it during the analysis.
@@ -59,9 +59,9 @@ async fn store_result(
     analyzed_piece: &Piece,
     suggestion: Option<Suggestion>,
 ) -> anyhow::Result<()> {
-    let mut transaction = state.database.begin_privileged().await?;
-    db::users::lock(&mut transaction, owner_id).await?;
-    let piece = db::pieces::find(&mut transaction, owner_id, analyzed_piece.id).await?;
+    let mut transaction = state.database.begin_privileged_transaction().await?;
+    db::users::lock_user(&mut transaction, owner_id).await?;
+    let piece = db::pieces::find_piece(&mut transaction, owner_id, analyzed_piece.id).await?;
     let Some(mut piece) = piece.filter(is_analysis_due) else {
         return Ok(());
     };
@@ -75,7 +75,7 @@ async fn store_result(
         // The timestamps stay as they are, so the result never wins against a user's edit.
         let timestamps =
             db::pieces::get_field_timestamps(&mut transaction, owner_id, piece.id).await?;
-        db::pieces::update(&mut transaction, owner_id, &piece, &timestamps).await?;
+        db::pieces::update_piece(&mut transaction, owner_id, &piece, &timestamps).await?;
         db::events::publish_piece_change(&mut transaction, owner_id, Visibility::Owner).await?;
     } else {
         enqueue_analysis_if_due(&mut transaction, owner_id, &piece).await?;

@@ -12,16 +12,16 @@ use crate::state::AppState;
 /// Generates the code here, so that it is never stored in clear and its lifetime starts when
 /// the mail is sent.
 pub async fn send_reset_code(state: &AppState, user_id: Uuid) -> anyhow::Result<()> {
-    let mut connection = state.database.acquire_privileged().await?;
-    let Some(user) = db::users::find(&mut connection, user_id).await? else {
+    let mut connection = state.database.acquire_privileged_connection().await?;
+    let Some(user) = db::users::find_user(&mut connection, user_id).await? else {
         return Ok(());
     };
     let reset_code = generate_reset_code();
-    db::reset_codes::replace(&mut connection, user_id, &reset_code).await?;
+    db::reset_codes::replace_code(&mut connection, user_id, &reset_code).await?;
     drop(connection);
 
     let mail = templates::render_reset_code(&user, &reset_code);
-    state.mailer.send(mail).await
+    state.mailer.send_mail(mail).await
 }
 
 pub async fn send_new_order(
@@ -33,7 +33,7 @@ pub async fn send_new_order(
         return Ok(());
     };
     let mail = templates::render_new_order(&seller, &order);
-    state.mailer.send(mail).await
+    state.mailer.send_mail(mail).await
 }
 
 pub async fn send_order_status(
@@ -46,7 +46,7 @@ pub async fn send_order_status(
         return Ok(());
     };
     let mail = templates::render_status_change(&recipient, &order, status);
-    state.mailer.send(mail).await
+    state.mailer.send_mail(mail).await
 }
 
 async fn find_user_and_order(
@@ -54,8 +54,8 @@ async fn find_user_and_order(
     user_id: Uuid,
     order_id: Uuid,
 ) -> sqlx::Result<Option<(User, Order)>> {
-    let mut connection = state.database.acquire_privileged().await?;
-    let user = db::users::find(&mut connection, user_id).await?;
-    let order = db::orders::find(&mut connection, order_id).await?;
+    let mut connection = state.database.acquire_privileged_connection().await?;
+    let user = db::users::find_user(&mut connection, user_id).await?;
+    let order = db::orders::find_order(&mut connection, order_id).await?;
     Ok(user.zip(order))
 }

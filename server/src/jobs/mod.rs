@@ -104,17 +104,21 @@ impl Queue {
 }
 
 impl JobAttempt {
-    async fn schedule(&self, connection: &mut PgConnection, delay: Duration) -> anyhow::Result<()> {
-        db::jobs::insert(connection, self.job.queue().name(), self, delay).await
+    async fn schedule_task(
+        &self,
+        connection: &mut PgConnection,
+        delay: Duration,
+    ) -> anyhow::Result<()> {
+        db::jobs::insert_job(connection, self.job.queue().name(), self, delay).await
     }
 }
 
-pub async fn enqueue(connection: &mut PgConnection, job: Job) -> anyhow::Result<()> {
+pub async fn enqueue_job(connection: &mut PgConnection, job: Job) -> anyhow::Result<()> {
     let attempt = JobAttempt {
         job,
         failure_count: 0,
     };
-    attempt.schedule(connection, Duration::ZERO).await
+    attempt.schedule_task(connection, Duration::ZERO).await
 }
 
 pub async fn enqueue_file_removal(
@@ -123,7 +127,7 @@ pub async fn enqueue_file_removal(
 ) -> anyhow::Result<()> {
     for chunk in storage_keys.chunks(MAX_PHOTOS_PER_REMOVAL_JOB) {
         let storage_keys = chunk.to_vec();
-        enqueue(connection, Job::RemovePhotoFiles { storage_keys }).await?;
+        enqueue_job(connection, Job::RemovePhotoFiles { storage_keys }).await?;
     }
     Ok(())
 }
@@ -135,7 +139,7 @@ pub async fn enqueue_analysis_if_due(
 ) -> anyhow::Result<()> {
     if is_analysis_due(piece) {
         let piece_id = piece.id;
-        enqueue(connection, Job::AnalyzePiece { owner_id, piece_id }).await?;
+        enqueue_job(connection, Job::AnalyzePiece { owner_id, piece_id }).await?;
     }
     Ok(())
 }
@@ -146,7 +150,7 @@ fn is_analysis_due(piece: &Piece) -> bool {
 
 async fn remove_photo_files(state: &AppState, storage_keys: &[Uuid]) -> anyhow::Result<()> {
     for &storage_key in storage_keys {
-        state.storage.remove(storage_key).await?;
+        state.storage.remove_files(storage_key).await?;
     }
     Ok(())
 }

@@ -25,7 +25,7 @@ pub async fn run_workers(state: AppState) {
         supervise_worker(&state, Queue::Mail),
         state
             .shutdown
-            .run_until_cancelled(maintenance::run_periodically(&state)),
+            .run_until_cancelled(maintenance::run_maintenance(&state)),
     );
 }
 
@@ -78,8 +78,8 @@ async fn run_attempt(mut attempt: JobAttempt, state: Data<AppState>) -> Result<(
 
     let delay = compute_retry_delay(attempt.failure_count);
     tracing::warn!(queue, "job failed and is retried in {delay:?}: {error:#}");
-    let mut connection = state.database.acquire_privileged().await?;
-    Ok(attempt.schedule(&mut connection, delay).await?)
+    let mut connection = state.database.acquire_privileged_connection().await?;
+    Ok(attempt.schedule_task(&mut connection, delay).await?)
 }
 
 fn compute_retry_delay(failure_count: u32) -> Duration {

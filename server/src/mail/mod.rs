@@ -22,7 +22,7 @@ pub struct Mail {
 }
 
 pub trait Mailer: Send + Sync {
-    fn send(&self, mail: Mail) -> BoxFuture<'_, anyhow::Result<()>>;
+    fn send_mail(&self, mail: Mail) -> BoxFuture<'_, anyhow::Result<()>>;
 }
 
 pub struct SmtpMailer {
@@ -57,7 +57,7 @@ impl SmtpMailer {
 }
 
 impl Mailer for SmtpMailer {
-    fn send(&self, mail: Mail) -> BoxFuture<'_, anyhow::Result<()>> {
+    fn send_mail(&self, mail: Mail) -> BoxFuture<'_, anyhow::Result<()>> {
         Box::pin(async move {
             let transport = self.transport.as_ref().context("SMTP_URL is not set")?;
             let message = self.build_message(mail)?;

@@ -3,16 +3,16 @@
 use rust_decimal::Decimal;
 use serde::Serializer;
 
-pub fn serialize<S: Serializer>(amount: &Decimal, serializer: S) -> Result<S::Ok, S::Error> {
+pub fn serialize_amount<S: Serializer>(amount: &Decimal, serializer: S) -> Result<S::Ok, S::Error> {
     serializer.collect_str(&format_args!("{amount:.2}"))
 }
 
-pub fn serialize_optional<S: Serializer>(
+pub fn serialize_optional_amount<S: Serializer>(
     amount: &Option<Decimal>,
     serializer: S,
 ) -> Result<S::Ok, S::Error> {
     match amount {
-        Some(amount) => serialize(amount, serializer),
+        Some(amount) => serialize_amount(amount, serializer),
         None => serializer.serialize_none(),
     }
 }

@@ -33,7 +33,7 @@ pub struct Order {
     pub seller_name: Option<String>,
     #[schema(value_type = Vec<OrderLine>)]
     pub lines: Json<Vec<OrderLine>>,
-    #[serde(serialize_with = "money::serialize")]
+    #[serde(serialize_with = "money::serialize_amount")]
     pub total: Decimal,
     pub currency: String,
     pub contact_name: String,
@@ -53,7 +53,7 @@ pub struct Order {
 pub struct OrderLine {
     pub item_id: Uuid,
     pub title: String,
-    #[serde(serialize_with = "money::serialize")]
+    #[serde(serialize_with = "money::serialize_amount")]
     pub price: Decimal,
     #[serde(rename = "qty")]
     pub quantity: i32,
@@ -79,7 +79,7 @@ impl Order {
         }
     }
 
-    pub fn counterparty_id(&self, party: OrderParty) -> Option<Uuid> {
+    pub fn find_counterparty_id(&self, party: OrderParty) -> Option<Uuid> {
         match party {
             OrderParty::Buyer => self.seller_id,
             OrderParty::Seller => Some(self.buyer_id),

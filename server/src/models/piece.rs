@@ -34,10 +34,10 @@ pub struct Piece {
     pub quantity: i32,
     pub notes: Option<String>,
     /// For the whole record, whatever its quantity.
-    #[serde(serialize_with = "money::serialize_optional")]
+    #[serde(serialize_with = "money::serialize_optional_amount")]
     pub price_paid: Option<Decimal>,
     /// For the whole record, whatever its quantity.
-    #[serde(serialize_with = "money::serialize_optional")]
+    #[serde(serialize_with = "money::serialize_optional_amount")]
     pub selling_price: Option<Decimal>,
     pub currency: String,
     pub acquired_from: Option<String>,

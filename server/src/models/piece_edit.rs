@@ -76,14 +76,14 @@ impl FieldTimestamps {
         }
     }
 
-    pub fn newest(&self) -> Timestamp {
+    pub fn find_newest_timestamp(&self) -> Timestamp {
         self.edited
             .values()
             .copied()
             .fold(self.initial, Timestamp::max)
     }
 
-    fn get(&self, field: PieceField) -> Timestamp {
+    fn get_timestamp(&self, field: PieceField) -> Timestamp {
         self.edited.get(&field).copied().unwrap_or(self.initial)
     }
 }
@@ -106,14 +106,14 @@ impl PieceEdit {
     }
 
     /// Writes `new_value` to `stored_value`, unless it is `None` or `field` has a newer write.
-    pub fn merge<T: PartialEq>(
+    pub fn merge_field<T: PartialEq>(
         &mut self,
         field: PieceField,
         stored_value: &mut T,
         new_value: Option<T>,
     ) {
         let Some(new_value) = new_value else { return };
-        if self.edited_at < self.timestamps.get(field) {
+        if self.edited_at < self.timestamps.get_timestamp(field) {
             return;
         }
         self.timestamps.edited.insert(field, self.edited_at);

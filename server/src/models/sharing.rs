@@ -71,7 +71,7 @@ pub struct SharedPiece {
     #[serde_with(skip_apply)]
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
-    #[serde(serialize_with = "money::serialize_optional")]
+    #[serde(serialize_with = "money::serialize_optional_amount")]
     pub selling_price: Option<Decimal>,
     /// Present only while the owner shows selling prices.
     #[serde_with(skip_apply)]

@@ -40,7 +40,7 @@ pub struct ShopItem {
     pub title: String,
     /// Empty when unset.
     pub description: String,
-    #[serde(serialize_with = "money::serialize")]
+    #[serde(serialize_with = "money::serialize_amount")]
     pub price: Decimal,
     pub currency: String,
     /// The units that no order has reserved.
@@ -64,7 +64,7 @@ pub struct ShopItem {
 }
 
 impl ShopCategory {
-    pub fn is_money(self) -> bool {
+    pub fn is_coin_or_banknote(self) -> bool {
         matches!(self, Self::Coin | Self::Banknote)
     }
 }
@@ -94,7 +94,7 @@ pub enum ShopSort {
 #[derive(Clone, Copy, Debug, Serialize, Deserialize)]
 pub struct ShopItemKey {
     pub id: Uuid,
-    #[serde(serialize_with = "money::serialize")]
+    #[serde(serialize_with = "money::serialize_amount")]
     pub price: Decimal,
     pub created_at: Timestamp,
 }

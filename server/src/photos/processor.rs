@@ -34,7 +34,7 @@ impl PhotoProcessor {
                 process_photo(&bytes, |_| None)?
             };
             let storage_key = Uuid::new_v4();
-            storage.write_blocking(storage_key, &photo)?;
+            storage.write_renditions(storage_key, &photo)?;
             Ok(StoredImage {
                 storage_key,
                 content_type: photo.content_type,
@@ -43,7 +43,7 @@ impl PhotoProcessor {
                 crop: photo.crop.map(convert_crop),
             })
         };
-        self.0.run(task).await?
+        self.0.run_task(task).await?
     }
 }
 

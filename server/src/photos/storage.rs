@@ -58,22 +58,23 @@ impl PhotoStorage {
     }
 
     pub async fn open_file(&self, storage_key: Uuid, rendition: Rendition) -> io::Result<fs::File> {
-        fs::File::open(self.file_path(storage_key, rendition.extension())).await
+        fs::File::open(self.build_file_path(storage_key, rendition.extension())).await
     }
 
     /// Writes and syncs every rendition, so that a row committed afterwards never lacks a file.
-    pub(super) fn write_blocking(
+    /// Blocks the calling thread.
+    pub(super) fn write_renditions(
         &self,
         storage_key: Uuid,
         photo: &ProcessedPhoto,
     ) -> io::Result<()> {
-        let shard_directory = self.shard_directory(get_shard(storage_key));
+        let shard_directory = self.build_shard_path(get_shard(storage_key));
         if !shard_directory.try_exists()? {
             std::fs::create_dir_all(&shard_directory)?;
             sync_directory(&self.directory)?;
         }
 
-        let partial_path = self.file_path(storage_key, PARTIAL_EXTENSION);
+        let partial_path = self.build_file_path(storage_key, PARTIAL_EXTENSION);
         for (rendition, bytes) in [
             (Rendition::Original, &photo.original),
             (Rendition::Medium, &photo.medium),
@@ -84,17 +85,17 @@ impl PhotoStorage {
             file.sync_all()?;
             std::fs::rename(
                 &partial_path,
-                self.file_path(storage_key, rendition.extension()),
+                self.build_file_path(storage_key, rendition.extension()),
             )?;
         }
         sync_directory(&shard_directory)
     }
 
     /// Removes the files of `storage_key` that exist.
-    pub async fn remove(&self, storage_key: Uuid) -> io::Result<()> {
+    pub async fn remove_files(&self, storage_key: Uuid) -> io::Result<()> {
         let extensions = Rendition::ALL.map(Rendition::extension);
         for extension in extensions.into_iter().chain([PARTIAL_EXTENSION]) {
-            ignore_not_found(fs::remove_file(self.file_path(storage_key, extension)).await)?;
+            ignore_not_found(fs::remove_file(self.build_file_path(storage_key, extension)).await)?;
         }
         Ok(())
     }
@@ -102,7 +103,7 @@ impl PhotoStorage {
     /// Lists the storage keys in `shard` that have a file written before `cutoff`.
     pub async fn list_keys(&self, shard: u8, cutoff: SystemTime) -> io::Result<Vec<Uuid>> {
         let mut storage_keys = Vec::new();
-        let Some(mut entries) = ignore_not_found(fs::read_dir(self.shard_directory(shard)).await)?
+        let Some(mut entries) = ignore_not_found(fs::read_dir(self.build_shard_path(shard)).await)?
         else {
             return Ok(storage_keys);
         };
@@ -119,12 +120,12 @@ impl PhotoStorage {
         Ok(storage_keys)
     }
 
-    fn shard_directory(&self, shard: u8) -> PathBuf {
+    fn build_shard_path(&self, shard: u8) -> PathBuf {
         self.directory.join(format!("{shard:02x}"))
     }
 
-    fn file_path(&self, storage_key: Uuid, extension: &str) -> PathBuf {
-        self.shard_directory(get_shard(storage_key))
+    fn build_file_path(&self, storage_key: Uuid, extension: &str) -> PathBuf {
+        self.build_shard_path(get_shard(storage_key))
             .join(format!("{storage_key}.{extension}"))
     }
 }

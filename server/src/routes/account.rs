@@ -27,15 +27,15 @@ use crate::state::AppState;
 
 type WatermarkText = Text<0, 40>;
 
-pub fn router() -> OpenApiRouter<AppState> {
+pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::default()
         .routes(routes!(get_account, update_account, delete_account))
         .routes(routes!(change_password))
 }
 
 pub async fn load_user(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<User> {
-    let user = db::users::find(connection, user_id).await?;
-    user.ok_or_else(ApiError::account_deleted)
+    let user = db::users::find_user(connection, user_id).await?;
+    user.ok_or_else(ApiError::new_account_deleted_error)
 }
 
 /// Read the caller's account.
@@ -49,7 +49,7 @@ async fn get_account(
     State(state): State<AppState>,
     user: AuthenticatedUser,
 ) -> ApiResult<Json<User>> {
-    let mut transaction = state.database.begin_as(user.id).await?;
+    let mut transaction = state.database.begin_user_transaction(user.id).await?;
     let account = load_user(&mut transaction, user.id).await?;
     transaction.commit().await?;
     Ok(Json(account))
@@ -90,7 +90,7 @@ async fn update_account(
 
     let mut transaction = begin_write(&state, user.id).await?;
     db::users::update_profile(&mut transaction, user.id, &changes).await?;
-    db::events::publish(&mut transaction, &[user.id], ServerEvent::Account).await?;
+    db::events::publish_event(&mut transaction, &[user.id], ServerEvent::Account).await?;
     if changes.display_name.is_some() {
         db::events::publish_to_sharing_peers(&mut transaction, user.id).await?;
     }
@@ -119,7 +119,7 @@ async fn delete_account(
 
 async fn delete_user_data(state: AppState, user_id: Uuid) -> ApiResult<()> {
     let mut transaction = begin_privileged_write(&state, user_id).await?;
-    let deleted_account = db::account_deletion::delete(&mut transaction, user_id).await?;
+    let deleted_account = db::account_deletion::delete_account(&mut transaction, user_id).await?;
     jobs::enqueue_file_removal(&mut transaction, &deleted_account.storage_keys).await?;
     for order in deleted_account.cancelled_orders {
         let job = Job::SendOrderStatusMail {
@@ -127,7 +127,7 @@ async fn delete_user_data(state: AppState, user_id: Uuid) -> ApiResult<()> {
             recipient_id: order.buyer_id,
             status: OrderStatus::Cancelled,
         };
-        jobs::enqueue(&mut transaction, job).await?;
+        jobs::enqueue_job(&mut transaction, job).await?;
     }
     transaction.commit().await?;
     Ok(())
@@ -157,16 +157,18 @@ async fn change_password(
     enforce_rate_limit(&state, &limit).await?;
 
     let hasher = &state.password_hasher;
-    let old_hash =
-        db::users::find_password_hash(&mut *state.database.acquire_privileged().await?, user.id)
-            .await?;
+    let old_hash = db::users::find_password_hash(
+        &mut *state.database.acquire_privileged_connection().await?,
+        user.id,
+    )
+    .await?;
     let is_correct = hasher
-        .verify(request.current_password, old_hash.clone())
+        .verify_password(request.current_password, old_hash.clone())
         .await?;
     if !is_correct {
         return Err(refusal);
     }
-    let new_hash = hasher.hash(request.new_password).await?;
+    let new_hash = hasher.hash_password(request.new_password).await?;
 
     // A password reset during the verification must not be overwritten.
     let mut transaction = begin_privileged_write(&state, user.id).await?;
@@ -174,9 +176,9 @@ async fn change_password(
         return Err(refusal);
     }
     db::users::update_password_hash(&mut transaction, user.id, &new_hash).await?;
-    db::reset_codes::delete(&mut transaction, user.id).await?;
-    db::sessions::revoke_all(&mut transaction, user.id, Some(user.session_id)).await?;
-    db::rate_limits::refund_attempt(&mut transaction, &limit).await?;
+    db::reset_codes::delete_code(&mut transaction, user.id).await?;
+    db::sessions::revoke_all_sessions(&mut transaction, user.id, Some(user.session_id)).await?;
+    db::rate_limits::decrement_attempt_count(&mut transaction, &limit).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
 }

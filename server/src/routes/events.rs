@@ -29,7 +29,7 @@ pub struct EventsHandshake {
     access_token: String,
 }
 
-pub fn router() -> OpenApiRouter<AppState> {
+pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::default().routes(routes!(subscribe_to_events))
 }
 
@@ -49,7 +49,7 @@ async fn subscribe_to_events(
     upgrade: Result<WebSocketUpgrade, WebSocketUpgradeRejection>,
 ) -> ApiResult<Response> {
     let upgrade =
-        upgrade.map_err(|rejection| ApiError::validation_failed(rejection.body_text()))?;
+        upgrade.map_err(|rejection| ApiError::new_validation_error(rejection.body_text()))?;
     Ok(upgrade
         .read_buffer_size(MAX_MESSAGE_BYTES)
         .max_frame_size(MAX_MESSAGE_BYTES)
@@ -86,7 +86,7 @@ async fn stream_events(state: &AppState, socket: &mut WebSocket) -> anyhow::Resu
     let mut heartbeat = interval_at(Instant::now() + HEARTBEAT_INTERVAL, HEARTBEAT_INTERVAL);
     loop {
         let signal = tokio::select! {
-            signal = subscription.receive() => signal,
+            signal = subscription.receive_signal() => signal,
             _ = heartbeat.tick() => Signal::Event(ServerEvent::Heartbeat),
             () = wait_for_disconnect(socket) => return Ok(close_code::NORMAL),
             () = state.shutdown.cancelled() => return Ok(close_code::AWAY),
@@ -114,13 +114,13 @@ async fn authenticate_socket(
     let Ok(handshake) = serde_json::from_slice::<EventsHandshake>(&message?.into_data()) else {
         return Ok(None);
     };
-    let mut connection = state.database.acquire_privileged().await?;
-    Ok(db::sessions::authenticate(&mut connection, &handshake.access_token).await?)
+    let mut connection = state.database.acquire_privileged_connection().await?;
+    Ok(db::sessions::authenticate_user(&mut connection, &handshake.access_token).await?)
 }
 
 async fn is_session_revoked(state: &AppState, user: AuthenticatedUser) -> sqlx::Result<bool> {
-    let mut connection = state.database.acquire_privileged().await?;
-    Ok(!db::sessions::exists(&mut connection, user.session_id).await?)
+    let mut connection = state.database.acquire_privileged_connection().await?;
+    Ok(!db::sessions::has_session(&mut connection, user.session_id).await?)
 }
 
 async fn wait_for_disconnect(socket: &mut WebSocket) {

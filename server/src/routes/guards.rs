@@ -8,9 +8,13 @@ use crate::error::{ApiError, ApiResult};
 use crate::models::rate_limit::RateLimit;
 use crate::state::AppState;
 
-/// Begins a transaction under the user's row policies that holds [`db::users::lock`].
+/// Begins a transaction under the user's row policies that holds [`db::users::lock_user`].
 pub async fn begin_write(state: &AppState, user_id: Uuid) -> ApiResult<PgTransaction<'static>> {
-    lock_user(state.database.begin_as(user_id).await?, user_id).await
+    lock_user(
+        state.database.begin_user_transaction(user_id).await?,
+        user_id,
+    )
+    .await
 }
 
 /// Like [`begin_write`], without row policies.
@@ -18,22 +22,26 @@ pub async fn begin_privileged_write(
     state: &AppState,
     user_id: Uuid,
 ) -> ApiResult<PgTransaction<'static>> {
-    lock_user(state.database.begin_privileged().await?, user_id).await
+    lock_user(
+        state.database.begin_privileged_transaction().await?,
+        user_id,
+    )
+    .await
 }
 
 async fn lock_user(
     mut transaction: PgTransaction<'static>,
     user_id: Uuid,
 ) -> ApiResult<PgTransaction<'static>> {
-    if !db::users::lock(&mut transaction, user_id).await? {
-        return Err(ApiError::account_deleted());
+    if !db::users::lock_user(&mut transaction, user_id).await? {
+        return Err(ApiError::new_account_deleted_error());
     }
     Ok(transaction)
 }
 
 /// Counts an attempt before it is made, so that concurrent attempts cannot exceed `limit`.
 pub async fn enforce_rate_limit(state: &AppState, limit: &RateLimit) -> ApiResult<()> {
-    let mut connection = state.database.acquire_privileged().await?;
+    let mut connection = state.database.acquire_privileged_connection().await?;
     let window = db::rate_limits::record_attempt(&mut connection, limit).await?;
     if window.attempt_count > limit.max_attempts {
         return Err(ApiError::RateLimited {

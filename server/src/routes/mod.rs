@@ -39,7 +39,7 @@ pub fn build_router(state: AppState) -> Router {
     let no_store = HeaderValue::from_static("no-store");
     let no_sniff = HeaderValue::from_static("nosniff");
     Router::from(collect_routes())
-        .fallback(async || ApiError::not_found("route"))
+        .fallback(async || ApiError::new_not_found_error("route"))
         .method_not_allowed_fallback(async || {
             ApiError::new(
                 ErrorCode::MethodNotAllowed,
@@ -70,15 +70,15 @@ pub fn build_router(state: AppState) -> Router {
 fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::default()
         .routes(routes!(check_health))
-        .merge(account::router())
-        .merge(auth::router())
-        .merge(events::router())
-        .merge(orders::router())
-        .merge(photos::router())
-        .merge(pieces::router())
-        .merge(sharing::router())
-        .merge(shop::router())
-        .merge(spreadsheets::router())
+        .merge(account::build_router())
+        .merge(auth::build_router())
+        .merge(events::build_router())
+        .merge(orders::build_router())
+        .merge(photos::build_router())
+        .merge(pieces::build_router())
+        .merge(sharing::build_router())
+        .merge(shop::build_router())
+        .merge(spreadsheets::build_router())
 }
 
 /// Leaves out the query string and the headers, which hold search text and tokens.

@@ -8,7 +8,7 @@ const CLOSE_GOING_AWAY: u16 = 1001;
 const NO_EVENTS: [&str; 0] = [];
 
 #[sqlx::test]
-async fn second_device_is_told_about_a_new_piece(pool: PgPool) {
+async fn second_device_is_notified_about_a_new_piece(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
     let mut socket = EventSocket::subscribe(&user.create_second_session().await).await;
@@ -19,11 +19,11 @@ async fn second_device_is_told_about_a_new_piece(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn stranger_is_told_nothing(pool: PgPool) {
+async fn other_user_is_not_notified(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
-    let stranger = app.create_user().await;
-    let mut socket = EventSocket::subscribe(&stranger).await;
+    let other_user = app.create_user().await;
+    let mut socket = EventSocket::subscribe(&other_user).await;
 
     user.create_piece_with_photo().await;
 
@@ -88,7 +88,7 @@ async fn shutdown_closes_the_socket(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn viewer_is_told_about_a_visible_change(pool: PgPool) {
+async fn viewer_is_notified_about_a_visible_change(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let (owner, viewer) = app.create_owner_and_viewer().await;
     let piece = owner.create_piece(json!({})).await;
@@ -103,7 +103,7 @@ async fn viewer_is_told_about_a_visible_change(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn viewer_is_not_told_about_a_private_change(pool: PgPool) {
+async fn viewer_is_not_notified_about_a_private_change(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let (owner, viewer) = app.create_owner_and_viewer().await;
     let piece = owner.create_piece(json!({})).await;
@@ -127,7 +127,7 @@ async fn viewer_is_not_told_about_a_private_change(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn viewer_is_told_about_a_selling_price_that_is_shown(pool: PgPool) {
+async fn viewer_is_notified_about_a_selling_price_that_is_shown(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let (owner, viewer) = app.create_owner_and_viewer().await;
     owner.show_selling_prices().await;
@@ -155,20 +155,20 @@ async fn revocation_is_the_last_event_that_a_viewer_receives(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn owner_is_told_about_a_new_viewer(pool: PgPool) {
+async fn owner_is_notified_about_a_new_viewer(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let owner = app.create_user().await;
     let user = app.create_user().await;
     let code = owner.issue_share_code().await;
     let mut socket = EventSocket::subscribe(&owner).await;
 
-    user.redeem(&code).await.assert_status(200);
+    user.redeem_code(&code).await.assert_status(200);
 
     assert_eq!(socket.drain_events().await, ["share_code"]);
 }
 
 #[sqlx::test]
-async fn seller_is_told_about_a_new_order(pool: PgPool) {
+async fn seller_is_notified_about_a_new_order(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let seller = app.create_seller().await;
     let buyer = app.create_user().await;
@@ -181,13 +181,13 @@ async fn seller_is_told_about_a_new_order(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn other_shoppers_are_told_only_that_the_stock_changed(pool: PgPool) {
+async fn other_shoppers_are_notified_only_that_the_stock_changed(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let seller = app.create_seller().await;
     let buyer = app.create_user().await;
-    let stranger = app.create_user().await;
+    let other_user = app.create_user().await;
     let item = seller.create_item(json!({})).await;
-    let mut socket = EventSocket::subscribe(&stranger).await;
+    let mut socket = EventSocket::subscribe(&other_user).await;
 
     buyer.create_order(&item).await;
 

@@ -1,4 +1,4 @@
-//! A transaction that writes an import holds [`crate::db::users::lock`] of its owner.
+//! A transaction that writes an import holds [`crate::db::users::lock_user`] of its owner.
 
 use exergo_spreadsheets::{ImportReport, PieceRecord};
 use sqlx::types::Json;
@@ -11,7 +11,7 @@ use crate::models::import::{ImportResult, ImportSummary, NewImport};
 /// Bounds the size of one statement's parameters.
 const INSERT_BATCH_SIZE: usize = 5000;
 
-pub async fn insert(
+pub async fn insert_import(
     connection: &mut PgConnection,
     owner_id: Uuid,
     import: &NewImport,
@@ -118,7 +118,7 @@ fn collect_column<'a, Value>(
     pieces.iter().map(get_value).collect()
 }
 
-pub async fn find(
+pub async fn find_import(
     connection: &mut PgConnection,
     owner_id: Uuid,
     import_id: Uuid,
@@ -213,7 +213,7 @@ pub async fn list_imported_piece_ids(
 }
 
 /// Deletes the import, but not its pieces. Returns false when it does not exist.
-pub async fn delete(
+pub async fn delete_import(
     connection: &mut PgConnection,
     owner_id: Uuid,
     import_id: Uuid,

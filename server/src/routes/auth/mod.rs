@@ -6,7 +6,7 @@ use utoipa_axum::routes;
 
 use crate::state::AppState;
 
-pub fn router() -> OpenApiRouter<AppState> {
+pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::default()
         .routes(routes!(sessions::sign_up))
         .routes(routes!(sessions::log_in))

@@ -31,10 +31,10 @@ pub async fn request_password_reset(
 ) -> ApiResult<StatusCode> {
     enforce_rate_limit(&state, &RateLimit::for_reset_mail(&request.email)).await?;
 
-    let mut connection = state.database.acquire_privileged().await?;
+    let mut connection = state.database.acquire_privileged_connection().await?;
     if let Some(credentials) = db::users::find_credentials(&mut connection, &request.email).await? {
         let user_id = credentials.user_id;
-        jobs::enqueue(&mut connection, Job::SendResetCode { user_id }).await?;
+        jobs::enqueue_job(&mut connection, Job::SendResetCode { user_id }).await?;
     }
     Ok(StatusCode::NO_CONTENT)
 }
@@ -64,14 +64,17 @@ pub async fn confirm_password_reset(
         ErrorCode::InvalidResetCode,
         "resetCode: is incorrect, used or expired",
     );
-    let password_hash = state.password_hasher.hash(request.password).await?;
+    let password_hash = state
+        .password_hasher
+        .hash_password(request.password)
+        .await?;
 
-    let mut transaction = state.database.begin_privileged().await?;
+    let mut transaction = state.database.begin_privileged_transaction().await?;
     let credentials = db::users::find_credentials(&mut transaction, &request.email).await?;
     let Some(user_id) = credentials.map(|credentials| credentials.user_id) else {
         return Err(refusal);
     };
-    db::users::lock(&mut transaction, user_id).await?;
+    db::users::lock_user(&mut transaction, user_id).await?;
     let reset_code = request.reset_code.trim();
     if !db::reset_codes::record_attempt(&mut transaction, user_id, reset_code).await? {
         // The failed attempt must stay counted.
@@ -79,9 +82,9 @@ pub async fn confirm_password_reset(
         return Err(refusal);
     }
 
-    db::reset_codes::delete(&mut transaction, user_id).await?;
+    db::reset_codes::delete_code(&mut transaction, user_id).await?;
     db::users::update_password_hash(&mut transaction, user_id, &password_hash).await?;
-    db::sessions::revoke_all(&mut transaction, user_id, None).await?;
+    db::sessions::revoke_all_sessions(&mut transaction, user_id, None).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
 }

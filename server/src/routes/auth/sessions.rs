@@ -47,14 +47,17 @@ pub async fn sign_up(
     let default_currency = request.default_currency.into_value();
     let new_user = NewUser {
         email: request.email,
-        password_hash: state.password_hasher.hash(request.password).await?,
+        password_hash: state
+            .password_hasher
+            .hash_password(request.password)
+            .await?,
         display_name: request.display_name.into_value(),
         language: request.language,
         default_currency: default_currency.unwrap_or(DEFAULT_CURRENCY.to_owned()),
     };
 
-    let mut transaction = state.database.begin_privileged().await?;
-    let Some(user_id) = db::users::insert(&mut transaction, &new_user).await? else {
+    let mut transaction = state.database.begin_privileged_transaction().await?;
+    let Some(user_id) = db::users::insert_user(&mut transaction, &new_user).await? else {
         return Err(ApiError::new(
             ErrorCode::EmailTaken,
             "email: already has an account",
@@ -92,13 +95,15 @@ pub async fn log_in(
     let limit = RateLimit::for_login(&email, client_address);
     enforce_rate_limit(&state, &limit).await?;
 
-    let credentials =
-        db::users::find_credentials(&mut *state.database.acquire_privileged().await?, &email)
-            .await?;
+    let credentials = db::users::find_credentials(
+        &mut *state.database.acquire_privileged_connection().await?,
+        &email,
+    )
+    .await?;
     let password_hash = credentials.as_ref().map(|row| row.password_hash.clone());
     let is_correct = state
         .password_hasher
-        .verify(password, password_hash)
+        .verify_password(password, password_hash)
         .await?;
     let Some(credentials) = credentials.filter(|_| is_correct) else {
         return Err(refusal);
@@ -110,7 +115,7 @@ pub async fn log_in(
     if current_hash != Some(credentials.password_hash) {
         return Err(refusal);
     }
-    db::rate_limits::refund_attempt(&mut transaction, &limit).await?;
+    db::rate_limits::decrement_attempt_count(&mut transaction, &limit).await?;
     let session = create_session(&mut transaction, credentials.user_id).await?;
     transaction.commit().await?;
     Ok(Json(session))
@@ -136,8 +141,9 @@ pub async fn refresh_session(
     State(state): State<AppState>,
     Json(request): Json<RefreshTokenRequest>,
 ) -> ApiResult<Json<Session>> {
-    let mut transaction = state.database.begin_privileged().await?;
-    let Some(row) = db::sessions::extend(&mut transaction, &request.refresh_token).await? else {
+    let mut transaction = state.database.begin_privileged_transaction().await?;
+    let Some(row) = db::sessions::extend_session(&mut transaction, &request.refresh_token).await?
+    else {
         let message = "refreshToken: is revoked, expired or unknown";
         return Err(ApiError::new(ErrorCode::Unauthorized, message));
     };
@@ -158,15 +164,15 @@ pub async fn log_out(
     State(state): State<AppState>,
     Json(request): Json<RefreshTokenRequest>,
 ) -> ApiResult<StatusCode> {
-    let mut transaction = state.database.begin_privileged().await?;
-    db::sessions::revoke(&mut transaction, &request.refresh_token).await?;
+    let mut transaction = state.database.begin_privileged_transaction().await?;
+    db::sessions::revoke_session(&mut transaction, &request.refresh_token).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
 async fn create_session(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<Session> {
     let refresh_token = generate_token();
-    let row = db::sessions::insert(connection, user_id, &refresh_token).await?;
+    let row = db::sessions::insert_session(connection, user_id, &refresh_token).await?;
     issue_access_token(connection, row, refresh_token).await
 }
 

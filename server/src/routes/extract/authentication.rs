@@ -26,8 +26,8 @@ impl FromRequestParts<AppState> for AuthenticatedUser {
             let message = "the Authorization header must hold a bearer token";
             return Err(ApiError::new(ErrorCode::Unauthorized, message));
         };
-        let mut connection = state.database.acquire_privileged().await?;
-        let user = db::sessions::authenticate(&mut connection, access_token).await?;
+        let mut connection = state.database.acquire_privileged_connection().await?;
+        let user = db::sessions::authenticate_user(&mut connection, access_token).await?;
         user.ok_or_else(|| {
             ApiError::new(
                 ErrorCode::Unauthorized,

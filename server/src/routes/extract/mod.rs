@@ -54,7 +54,7 @@ impl From<JsonRejection> for ApiError {
             JsonRejection::BytesRejection(_) => {
                 Self::new(ErrorCode::RequestIncomplete, rejection.body_text())
             }
-            _ => Self::validation_failed(rejection.body_text()),
+            _ => Self::new_validation_error(rejection.body_text()),
         }
     }
 }
@@ -67,6 +67,6 @@ impl From<PathRejection> for ApiError {
 
 impl From<QueryRejection> for ApiError {
     fn from(rejection: QueryRejection) -> Self {
-        Self::validation_failed(rejection.body_text())
+        Self::new_validation_error(rejection.body_text())
     }
 }

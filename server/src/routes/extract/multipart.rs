@@ -30,12 +30,12 @@ impl PhotoForm {
     pub fn parse_optional<T: DeserializeOwned>(&self, name: &str) -> ApiResult<Option<T>> {
         let value = Value::from(self.text_parts.get(name).cloned());
         serde_json::from_value(value)
-            .map_err(|error| ApiError::validation_failed(format!("{name}: {error}")))
+            .map_err(|error| ApiError::new_validation_error(format!("{name}: {error}")))
     }
 
     pub fn parse_required<T: DeserializeOwned>(&self, name: &str) -> ApiResult<T> {
         self.parse_optional(name)?
-            .ok_or_else(|| ApiError::validation_failed(format!("{name}: is required")))
+            .ok_or_else(|| ApiError::new_validation_error(format!("{name}: is required")))
     }
 }
 
@@ -58,7 +58,7 @@ impl FromRequest<AppState> for PhotoForm {
             }
         }
         let message = format!("the body must have at most {MAX_PART_COUNT} parts");
-        Err(ApiError::validation_failed(message))
+        Err(ApiError::new_validation_error(message))
     }
 }
 
@@ -88,7 +88,7 @@ pub async fn read_text(mut part: Field<'_>, name: &str, max_bytes: usize) -> Api
         bytes.extend_from_slice(&chunk);
         if bytes.len() > max_bytes {
             let message = format!("{name}: must have at most {max_bytes} bytes");
-            return Err(ApiError::validation_failed(message));
+            return Err(ApiError::new_validation_error(message));
         }
     }
     Ok(String::from_utf8_lossy(&bytes).into_owned())
@@ -96,7 +96,7 @@ pub async fn read_text(mut part: Field<'_>, name: &str, max_bytes: usize) -> Api
 
 impl From<MultipartRejection> for ApiError {
     fn from(rejection: MultipartRejection) -> Self {
-        Self::validation_failed(rejection.body_text())
+        Self::new_validation_error(rejection.body_text())
     }
 }
 

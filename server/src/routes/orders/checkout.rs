@@ -63,11 +63,11 @@ impl CheckoutRequest {
     fn into_checkout(self, buyer_id: Uuid) -> ApiResult<Checkout> {
         if !(1..=MAX_CART_LINE_COUNT).contains(&self.lines.len()) {
             let message = format!("lines: must have 1 to {MAX_CART_LINE_COUNT} elements");
-            return Err(ApiError::validation_failed(message));
+            return Err(ApiError::new_validation_error(message));
         }
         let item_ids: HashSet<_> = self.lines.iter().map(|line| line.item_id).collect();
         if item_ids.len() < self.lines.len() {
-            return Err(ApiError::validation_failed(
+            return Err(ApiError::new_validation_error(
                 "lines: must not repeat an itemId",
             ));
         }
@@ -124,7 +124,7 @@ pub async fn submit_checkout(
     if order_ids.is_empty() {
         order_ids = create_orders(&mut transaction, &checkout).await?;
     }
-    let orders = db::orders::find_many(&mut transaction, &order_ids).await?;
+    let orders = db::orders::find_orders(&mut transaction, &order_ids).await?;
     transaction.commit().await?;
     Ok(Created(OrderList { orders }))
 }
@@ -135,7 +135,7 @@ async fn create_orders(connection: &mut PgConnection, checkout: &Checkout) -> Ap
     let items = db::stock::lock_items(connection, &item_ids).await?;
     let drafts = split_cart(&checkout.lines, &items)?;
 
-    let open_order_count = db::orders::count_open_of_buyer(connection, buyer_id).await?;
+    let open_order_count = db::orders::count_open_orders(connection, buyer_id).await?;
     if open_order_count + drafts.len() > MAX_OPEN_ORDER_COUNT {
         let message = format!("a buyer can have at most {MAX_OPEN_ORDER_COUNT} open orders");
         return Err(ApiError::new(ErrorCode::OpenOrderLimitReached, message));
@@ -144,8 +144,8 @@ async fn create_orders(connection: &mut PgConnection, checkout: &Checkout) -> Ap
     let mut order_ids = Vec::new();
     for draft in &drafts {
         let seller_id = draft.seller_id;
-        let order_id = db::orders::insert(connection, checkout, draft).await?;
-        jobs::enqueue(
+        let order_id = db::orders::insert_order(connection, checkout, draft).await?;
+        jobs::enqueue_job(
             connection,
             Job::SendNewOrderMail {
                 order_id,
@@ -153,10 +153,10 @@ async fn create_orders(connection: &mut PgConnection, checkout: &Checkout) -> Ap
             },
         )
         .await?;
-        db::events::publish(connection, &[buyer_id, seller_id], ServerEvent::Orders).await?;
+        db::events::publish_event(connection, &[buyer_id, seller_id], ServerEvent::Orders).await?;
         order_ids.push(order_id);
     }
-    db::stock::reserve(connection, &order_ids).await?;
+    db::stock::reserve_stock(connection, &order_ids).await?;
     db::events::publish_shop_change(connection).await?;
     Ok(order_ids)
 }

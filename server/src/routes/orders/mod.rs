@@ -12,7 +12,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::models::order::Order;
 use crate::state::AppState;
 
-pub fn router() -> OpenApiRouter<AppState> {
+pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::default()
         .routes(routes!(read::list_orders, checkout::submit_checkout))
         .routes(routes!(read::get_order, update::update_order))
@@ -21,6 +21,6 @@ pub fn router() -> OpenApiRouter<AppState> {
 }
 
 async fn load_order(connection: &mut PgConnection, order_id: Uuid) -> ApiResult<Order> {
-    let order = db::orders::find(connection, order_id).await?;
-    order.ok_or_else(|| ApiError::not_found("order"))
+    let order = db::orders::find_order(connection, order_id).await?;
+    order.ok_or_else(|| ApiError::new_not_found_error("order"))
 }

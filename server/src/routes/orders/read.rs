@@ -78,10 +78,10 @@ async fn load_page(
     };
     let before_number = query.cursor.map(|Cursor(number)| number);
 
-    let mut transaction = state.database.begin_as(user_id).await?;
+    let mut transaction = state.database.begin_user_transaction(user_id).await?;
     let keys = orders::list_keys(&mut transaction, &filter, before_number, query.limit).await?;
     let order_ids: Vec<_> = keys.rows.iter().map(|key| key.id).collect();
-    let orders = orders::find_many(&mut transaction, &order_ids).await?;
+    let orders = orders::find_orders(&mut transaction, &order_ids).await?;
     transaction.commit().await?;
     Ok(OrderPage {
         orders,
@@ -102,7 +102,7 @@ pub async fn get_order(
     user: AuthenticatedUser,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Order>> {
-    let mut transaction = state.database.begin_as(user.id).await?;
+    let mut transaction = state.database.begin_user_transaction(user.id).await?;
     let order = load_order(&mut transaction, id).await?;
     transaction.commit().await?;
     Ok(Json(order))
@@ -126,8 +126,8 @@ pub async fn get_seller_summary(
     State(state): State<AppState>,
     Seller(seller): Seller,
 ) -> ApiResult<Json<SellerSummary>> {
-    let mut transaction = state.database.begin_as(seller.id).await?;
-    let new_order_count = orders::count_submitted_to_seller(&mut transaction, seller.id).await?;
+    let mut transaction = state.database.begin_user_transaction(seller.id).await?;
+    let new_order_count = orders::count_new_orders(&mut transaction, seller.id).await?;
     transaction.commit().await?;
     Ok(Json(SellerSummary { new_order_count }))
 }

@@ -40,7 +40,7 @@ pub async fn update_order(
     let mut transaction = begin_privileged_write(&state, user.id).await?;
     let order = load_order(&mut transaction, id).await?;
     let Some(party) = order.find_party(user.id) else {
-        return Err(ApiError::not_found("order"));
+        return Err(ApiError::new_not_found_error("order"));
     };
     if party == OrderParty::Buyer && status != OrderStatus::Cancelled {
         return Err(ApiError::new(
@@ -51,8 +51,8 @@ pub async fn update_order(
 
     let item_ids: Vec<_> = order.lines.iter().map(|line| line.item_id).collect();
     db::stock::lock_items(&mut transaction, &item_ids).await?;
-    let Some(current_status) = db::orders::lock(&mut transaction, id).await? else {
-        return Err(ApiError::not_found("order"));
+    let Some(current_status) = db::orders::lock_order(&mut transaction, id).await? else {
+        return Err(ApiError::new_not_found_error("order"));
     };
     if party.can_change_status(current_status, status) {
         change_status(&mut transaction, &order, party, status).await?;
@@ -74,21 +74,21 @@ async fn change_status(
 ) -> ApiResult<()> {
     db::orders::update_status(connection, order.id, status).await?;
     if status == OrderStatus::Cancelled {
-        db::stock::release(connection, &[order.id]).await?;
+        db::stock::release_stock(connection, &[order.id]).await?;
         db::events::publish_shop_change(connection).await?;
     }
-    if let Some(recipient_id) = order.counterparty_id(acting_party) {
+    if let Some(recipient_id) = order.find_counterparty_id(acting_party) {
         let job = Job::SendOrderStatusMail {
             order_id: order.id,
             recipient_id,
             status,
         };
-        jobs::enqueue(connection, job).await?;
+        jobs::enqueue_job(connection, job).await?;
     }
     let party_ids: Vec<_> = order
         .seller_id
         .into_iter()
         .chain([order.buyer_id])
         .collect();
-    Ok(db::events::publish(connection, &party_ids, ServerEvent::Orders).await?)
+    Ok(db::events::publish_event(connection, &party_ids, ServerEvent::Orders).await?)
 }

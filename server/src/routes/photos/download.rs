@@ -73,10 +73,10 @@ async fn stream_rendition(
     photo_id: Uuid,
     rendition: Rendition,
 ) -> ApiResult<Response> {
-    let mut transaction = state.database.begin_as(user.id).await?;
+    let mut transaction = state.database.begin_user_transaction(user.id).await?;
     let photo = db::photos::find_readable_file(&mut transaction, photo_id).await?;
     transaction.commit().await?;
-    let photo = photo.ok_or_else(|| ApiError::not_found("photo"))?;
+    let photo = photo.ok_or_else(|| ApiError::new_not_found_error("photo"))?;
 
     let file = state.storage.open_file(photo.storage_key, rendition).await;
     let file = file.with_context(|| format!("cannot open storage key {}", photo.storage_key))?;

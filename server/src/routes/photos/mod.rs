@@ -8,7 +8,7 @@ use utoipa_axum::routes;
 use super::extract::MAX_PHOTO_FORM_BYTES;
 use crate::state::AppState;
 
-pub fn router() -> OpenApiRouter<AppState> {
+pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::default()
         .routes(routes!(write::upload_photo).layer(DefaultBodyLimit::max(MAX_PHOTO_FORM_BYTES)))
         .routes(routes!(download::get_original, write::delete_photo))

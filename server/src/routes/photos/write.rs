@@ -36,7 +36,7 @@ impl TryFrom<PhotoForm> for UploadPhotoRequest {
 
     fn try_from(mut form: PhotoForm) -> ApiResult<Self> {
         let (Some(file), None) = (form.files.pop(), form.files.pop()) else {
-            return Err(ApiError::validation_failed(
+            return Err(ApiError::new_validation_error(
                 "file: must be given exactly once",
             ));
         };
@@ -55,7 +55,7 @@ struct Upload {
     parent: PhotoParent,
 }
 
-enum Admission {
+enum UploadCheck {
     Replay(Photo),
     /// An album or a book is not cropped to a coin that it shows.
     New {
@@ -78,7 +78,7 @@ pub async fn upload_photo(
     let request = UploadPhotoRequest::try_from(form)?;
     let Some(parent) = PhotoParent::from_ids(request.piece_id, request.shop_item_id) else {
         let message = "exactly one of pieceId and shopItemId is required";
-        return Err(ApiError::validation_failed(message));
+        return Err(ApiError::new_validation_error(message));
     };
     let upload = Upload {
         user,
@@ -87,12 +87,12 @@ pub async fn upload_photo(
     };
 
     // Checked here to skip the processing, and again under the lock when the row is inserted.
-    let mut transaction = state.database.begin_as(user.id).await?;
-    let admission = check_upload(&mut transaction, &upload).await?;
+    let mut transaction = state.database.begin_user_transaction(user.id).await?;
+    let check = check_upload(&mut transaction, &upload).await?;
     transaction.commit().await?;
-    let should_crop = match admission {
-        Admission::Replay(photo) => return Ok(Created(photo)),
-        Admission::New { should_crop } => should_crop,
+    let should_crop = match check {
+        UploadCheck::Replay(photo) => return Ok(Created(photo)),
+        UploadCheck::New { should_crop } => should_crop,
     };
 
     let image = state
@@ -106,13 +106,13 @@ pub async fn upload_photo(
         Err(error) => error.code() != ErrorCode::InternalError,
     };
     if is_image_unused {
-        state.storage.remove(image.storage_key).await?;
+        state.storage.remove_files(image.storage_key).await?;
     }
     result.map(Created)
 }
 
 /// Fails when the parent is not the user's or is full.
-async fn check_upload(connection: &mut PgConnection, upload: &Upload) -> ApiResult<Admission> {
+async fn check_upload(connection: &mut PgConnection, upload: &Upload) -> ApiResult<UploadCheck> {
     let (photos, should_crop) = match upload.parent {
         PhotoParent::Piece(id) => {
             let piece = load_piece(connection, upload.user.id, id).await?;
@@ -121,26 +121,26 @@ async fn check_upload(connection: &mut PgConnection, upload: &Upload) -> ApiResu
         PhotoParent::ShopItem(id) => {
             let Seller(seller) = upload.user.try_into()?;
             let item = load_own_item(connection, seller.id, id).await?;
-            (item.photos, item.category.is_money())
+            (item.photos, item.category.is_coin_or_banknote())
         }
     };
     if let Some(photo) = photos.iter().find(|photo| photo.id == upload.photo_id) {
-        return Ok(Admission::Replay(photo.clone()));
+        return Ok(UploadCheck::Replay(photo.clone()));
     }
     if photos.len() >= MAX_PHOTO_COUNT {
         let message = format!("a piece or shop item can have at most {MAX_PHOTO_COUNT} photos");
         return Err(ApiError::new(ErrorCode::PhotoLimitReached, message));
     }
-    Ok(Admission::New { should_crop })
+    Ok(UploadCheck::New { should_crop })
 }
 
 async fn insert_photo(state: &AppState, upload: &Upload, image: &StoredImage) -> ApiResult<Photo> {
     let owner_id = upload.user.id;
     let mut transaction = begin_write(state, owner_id).await?;
-    if let Admission::Replay(photo) = check_upload(&mut transaction, upload).await? {
+    if let UploadCheck::Replay(photo) = check_upload(&mut transaction, upload).await? {
         return Ok(photo);
     }
-    let photo = db::photos::insert(
+    let photo = db::photos::insert_photo(
         &mut transaction,
         owner_id,
         upload.photo_id,
@@ -148,7 +148,7 @@ async fn insert_photo(state: &AppState, upload: &Upload, image: &StoredImage) ->
         image,
     )
     .await?
-    .ok_or_else(|| ApiError::not_found("photo"))?;
+    .ok_or_else(|| ApiError::new_not_found_error("photo"))?;
     record_photo_change(&mut transaction, owner_id, upload.parent).await?;
     transaction.commit().await?;
     Ok(photo)
@@ -167,8 +167,8 @@ pub async fn delete_photo(
     Path(id): Path<Uuid>,
 ) -> ApiResult<StatusCode> {
     let mut transaction = begin_write(&state, user.id).await?;
-    let Some(photo) = db::photos::delete(&mut transaction, user.id, id).await? else {
-        return Err(ApiError::not_found("photo"));
+    let Some(photo) = db::photos::delete_photo(&mut transaction, user.id, id).await? else {
+        return Err(ApiError::new_not_found_error("photo"));
     };
     jobs::enqueue_file_removal(&mut transaction, &[photo.storage_key]).await?;
     record_photo_change(&mut transaction, user.id, photo.parent).await?;

@@ -26,7 +26,7 @@ impl TryFrom<PhotoForm> for AnalyzePieceRequest {
     fn try_from(form: PhotoForm) -> ApiResult<Self> {
         if !(1..=MAX_PHOTOS_PER_ANALYSIS).contains(&form.files.len()) {
             let message = format!("file: must be given 1 to {MAX_PHOTOS_PER_ANALYSIS} times");
-            return Err(ApiError::validation_failed(message));
+            return Err(ApiError::new_validation_error(message));
         }
         Ok(Self {
             language: form.parse_optional("language")?,
@@ -51,7 +51,11 @@ pub async fn analyze_piece(
 ) -> ApiResult<Json<Suggestion>> {
     let request = AnalyzePieceRequest::try_from(form)?;
     let language = request.language.unwrap_or(user.language);
-    match state.analyzer.try_analyze(request.files, language).await? {
+    match state
+        .analyzer
+        .try_analyze_photos(request.files, language)
+        .await?
+    {
         Some(suggestion) => Ok(Json(suggestion)),
         None => Err(ApiError::new(
             ErrorCode::NothingRead,

@@ -134,13 +134,13 @@ pub async fn create_piece(
 ) -> ApiResult<Created<Piece>> {
     let piece = request.into_piece();
     let mut transaction = begin_write(&state, user.id).await?;
-    if let Some(stored_piece) = db::pieces::find(&mut transaction, user.id, piece.id).await? {
+    if let Some(stored_piece) = db::pieces::find_piece(&mut transaction, user.id, piece.id).await? {
         return Ok(Created(stored_piece));
     }
     ensure_not_deleted(&mut transaction, user.id, piece.id).await?;
 
-    if !db::pieces::insert(&mut transaction, user.id, &piece).await? {
-        return Err(ApiError::not_found("piece"));
+    if !db::pieces::insert_piece(&mut transaction, user.id, &piece).await? {
+        return Err(ApiError::new_not_found_error("piece"));
     }
     db::events::publish_piece_change(&mut transaction, user.id, Visibility::Viewers).await?;
     let stored_piece = load_piece(&mut transaction, user.id, piece.id).await?;

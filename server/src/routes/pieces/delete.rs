@@ -29,7 +29,7 @@ pub async fn delete_piece(
     }
     let piece = load_piece(&mut transaction, user.id, id).await?;
 
-    let storage_keys = db::pieces::delete_many(&mut transaction, user.id, &[piece.id]).await?;
+    let storage_keys = db::pieces::delete_pieces(&mut transaction, user.id, &[piece.id]).await?;
     jobs::enqueue_file_removal(&mut transaction, &storage_keys).await?;
     db::events::publish_piece_change(&mut transaction, user.id, Visibility::Viewers).await?;
     transaction.commit().await?;

@@ -25,7 +25,7 @@ type AcquiredFrom = NullableText<120>;
 type StorageLocation = NullableText<120>;
 type SerialNumber = NullableText<60>;
 
-pub fn router() -> OpenApiRouter<AppState> {
+pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::default()
         .routes(routes!(read::list_pieces, create::create_piece))
         .routes(routes!(
@@ -42,11 +42,11 @@ pub async fn load_piece(
     owner_id: Uuid,
     piece_id: Uuid,
 ) -> ApiResult<Piece> {
-    if let Some(piece) = db::pieces::find(connection, owner_id, piece_id).await? {
+    if let Some(piece) = db::pieces::find_piece(connection, owner_id, piece_id).await? {
         return Ok(piece);
     }
     ensure_not_deleted(connection, owner_id, piece_id).await?;
-    Err(ApiError::not_found("piece"))
+    Err(ApiError::new_not_found_error("piece"))
 }
 
 async fn ensure_not_deleted(

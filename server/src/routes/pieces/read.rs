@@ -73,9 +73,9 @@ pub async fn list_pieces(
     user: AuthenticatedUser,
     Query(query): Query<PieceQuery>,
 ) -> ApiResult<Json<PiecePage>> {
-    let mut transaction = state.database.begin_as(user.id).await?;
+    let mut transaction = state.database.begin_user_transaction(user.id).await?;
     let Some(head) = db::sync::find_head(&mut transaction, user.id).await? else {
-        return Err(ApiError::account_deleted());
+        return Err(ApiError::new_account_deleted_error());
     };
     let after_revision = match query.cursor {
         None => 0,
@@ -109,7 +109,7 @@ pub async fn get_piece(
     user: AuthenticatedUser,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<Piece>> {
-    let mut transaction = state.database.begin_as(user.id).await?;
+    let mut transaction = state.database.begin_user_transaction(user.id).await?;
     let piece = load_piece(&mut transaction, user.id, id).await?;
     transaction.commit().await?;
     Ok(Json(piece))

@@ -89,30 +89,30 @@ impl UpdatePieceRequest {
     #[rustfmt::skip] // One line for each field.
     fn merge_fields(self, piece: &mut Piece, edit: &mut PieceEdit) {
         use PieceField::*;
-        edit.merge(Type, &mut piece.piece_type, self.piece_type);
-        edit.merge(Currency, &mut piece.currency, self.currency.into_value());
-        edit.merge(Quantity, &mut piece.quantity, self.quantity.into_value());
-        edit.merge(AiStatus, &mut piece.ai_status, self.ai_status);
-        edit.merge(Denomination, &mut piece.denomination, self.denomination.into_value());
-        edit.merge(Country, &mut piece.country, self.country.into_value());
-        edit.merge(CountryCode, &mut piece.country_code, self.country_code.into_value());
-        edit.merge(Year, &mut piece.year, self.year.into_value());
-        edit.merge(Condition, &mut piece.condition, self.condition);
-        edit.merge(Title, &mut piece.title, self.title.into_value());
-        edit.merge(YearLabel, &mut piece.year_label, self.year_label.into_value());
-        edit.merge(GradeLabel, &mut piece.grade_label, self.grade_label.into_value());
-        edit.merge(MintMark, &mut piece.mint_mark, self.mint_mark.into_value());
-        edit.merge(CatalogReference, &mut piece.catalog_reference, self.catalog_reference.into_value());
-        edit.merge(Composition, &mut piece.composition, self.composition.into_value());
-        edit.merge(Notes, &mut piece.notes, self.notes.into_value());
-        edit.merge(PricePaid, &mut piece.price_paid, self.price_paid.into_value());
-        edit.merge(SellingPrice, &mut piece.selling_price, self.selling_price.into_value());
-        edit.merge(AcquiredFrom, &mut piece.acquired_from, self.acquired_from.into_value());
-        edit.merge(AcquiredAt, &mut piece.acquired_at, self.acquired_at.into_value());
-        edit.merge(StorageLocation, &mut piece.storage_location, self.storage_location.into_value());
-        edit.merge(SerialNumber, &mut piece.serial_number, self.serial_number.into_value());
+        edit.merge_field(Type, &mut piece.piece_type, self.piece_type);
+        edit.merge_field(Currency, &mut piece.currency, self.currency.into_value());
+        edit.merge_field(Quantity, &mut piece.quantity, self.quantity.into_value());
+        edit.merge_field(AiStatus, &mut piece.ai_status, self.ai_status);
+        edit.merge_field(Denomination, &mut piece.denomination, self.denomination.into_value());
+        edit.merge_field(Country, &mut piece.country, self.country.into_value());
+        edit.merge_field(CountryCode, &mut piece.country_code, self.country_code.into_value());
+        edit.merge_field(Year, &mut piece.year, self.year.into_value());
+        edit.merge_field(Condition, &mut piece.condition, self.condition);
+        edit.merge_field(Title, &mut piece.title, self.title.into_value());
+        edit.merge_field(YearLabel, &mut piece.year_label, self.year_label.into_value());
+        edit.merge_field(GradeLabel, &mut piece.grade_label, self.grade_label.into_value());
+        edit.merge_field(MintMark, &mut piece.mint_mark, self.mint_mark.into_value());
+        edit.merge_field(CatalogReference, &mut piece.catalog_reference, self.catalog_reference.into_value());
+        edit.merge_field(Composition, &mut piece.composition, self.composition.into_value());
+        edit.merge_field(Notes, &mut piece.notes, self.notes.into_value());
+        edit.merge_field(PricePaid, &mut piece.price_paid, self.price_paid.into_value());
+        edit.merge_field(SellingPrice, &mut piece.selling_price, self.selling_price.into_value());
+        edit.merge_field(AcquiredFrom, &mut piece.acquired_from, self.acquired_from.into_value());
+        edit.merge_field(AcquiredAt, &mut piece.acquired_at, self.acquired_at.into_value());
+        edit.merge_field(StorageLocation, &mut piece.storage_location, self.storage_location.into_value());
+        edit.merge_field(SerialNumber, &mut piece.serial_number, self.serial_number.into_value());
         let dismissal = self.analysis_suggestion.map(|()| None);
-        edit.merge(AnalysisSuggestion, &mut piece.analysis_suggestion, dismissal);
+        edit.merge_field(AnalysisSuggestion, &mut piece.analysis_suggestion, dismissal);
     }
 }
 
@@ -137,11 +137,11 @@ pub async fn update_piece(
     if let Some(requested_ids) = &request.photo_ids {
         let mut photo_ids = list_photo_ids(&piece.photos);
         let sorted_ids = sort_photo_ids(&piece.photos, requested_ids);
-        edit.merge(PieceField::PhotoOrder, &mut photo_ids, Some(sorted_ids));
+        edit.merge_field(PieceField::PhotoOrder, &mut photo_ids, Some(sorted_ids));
         db::photos::update_positions(&mut transaction, user.id, &photo_ids).await?;
     }
     request.merge_fields(&mut piece, &mut edit);
-    db::pieces::update(&mut transaction, user.id, &piece, &edit.timestamps).await?;
+    db::pieces::update_piece(&mut transaction, user.id, &piece, &edit.timestamps).await?;
 
     jobs::enqueue_analysis_if_due(&mut transaction, user.id, &piece).await?;
     db::events::publish_piece_change(&mut transaction, user.id, edit.visibility).await?;

@@ -25,7 +25,7 @@ impl SharingQuery {
     }
 }
 
-pub fn router() -> OpenApiRouter<AppState> {
+pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::default()
         .routes(routes!(
             owner::get_code,

@@ -27,8 +27,8 @@ pub async fn get_code(
     State(state): State<AppState>,
     user: AuthenticatedUser,
 ) -> ApiResult<Json<ShareCode>> {
-    let mut transaction = state.database.begin_as(user.id).await?;
-    let share_code = share_codes::get_current(&mut transaction, user.id).await?;
+    let mut transaction = state.database.begin_user_transaction(user.id).await?;
+    let share_code = share_codes::get_current_code(&mut transaction, user.id).await?;
     transaction.commit().await?;
     Ok(Json(share_code))
 }
@@ -47,10 +47,10 @@ pub async fn issue_code(
     user: AuthenticatedUser,
 ) -> ApiResult<Created<ShareCode>> {
     let mut transaction = begin_write(&state, user.id).await?;
-    let previous_code = share_codes::get_current(&mut transaction, user.id).await?;
+    let previous_code = share_codes::get_current_code(&mut transaction, user.id).await?;
     deactivate_code(&mut transaction, user.id).await?;
     insert_unused_code(&mut transaction, user.id, previous_code.show_selling_price).await?;
-    let share_code = share_codes::get_current(&mut transaction, user.id).await?;
+    let share_code = share_codes::get_current_code(&mut transaction, user.id).await?;
     transaction.commit().await?;
     Ok(Created(share_code))
 }
@@ -76,11 +76,11 @@ pub async fn update_code(
     let UpdateShareCodeRequest { show_selling_price } = request;
     let mut transaction = begin_write(&state, user.id).await?;
     if !share_codes::update_price_visibility(&mut transaction, user.id, show_selling_price).await? {
-        return Err(ApiError::not_found("active share code"));
+        return Err(ApiError::new_not_found_error("active share code"));
     }
-    events::publish(&mut transaction, &[user.id], ServerEvent::ShareCode).await?;
+    events::publish_event(&mut transaction, &[user.id], ServerEvent::ShareCode).await?;
     events::publish_to_viewers(&mut transaction, user.id, Visibility::Viewers).await?;
-    let share_code = share_codes::get_current(&mut transaction, user.id).await?;
+    let share_code = share_codes::get_current_code(&mut transaction, user.id).await?;
     transaction.commit().await?;
     Ok(Json(share_code))
 }
@@ -124,7 +124,7 @@ pub async fn list_viewers(
     user: AuthenticatedUser,
     Query(query): Query<SharingQuery>,
 ) -> ApiResult<Json<ViewerPage>> {
-    let mut transaction = state.database.begin_as(user.id).await?;
+    let mut transaction = state.database.begin_user_transaction(user.id).await?;
     let page = share_codes::list_viewers(&mut transaction, user.id, query.after_key(), query.limit)
         .await?;
     transaction.commit().await?;
@@ -139,9 +139,9 @@ pub async fn list_viewers(
 }
 
 async fn deactivate_code(connection: &mut PgConnection, owner_id: Uuid) -> sqlx::Result<()> {
-    let viewer_ids = share_codes::deactivate(connection, owner_id).await?;
-    events::publish(connection, &viewer_ids, ServerEvent::SharedCollections).await?;
-    events::publish(connection, &[owner_id], ServerEvent::ShareCode).await
+    let viewer_ids = share_codes::deactivate_code(connection, owner_id).await?;
+    events::publish_event(connection, &viewer_ids, ServerEvent::SharedCollections).await?;
+    events::publish_event(connection, &[owner_id], ServerEvent::ShareCode).await
 }
 
 async fn insert_unused_code(
@@ -151,7 +151,7 @@ async fn insert_unused_code(
 ) -> sqlx::Result<()> {
     loop {
         let code = generate_share_code();
-        if share_codes::insert(connection, owner_id, &code, show_selling_price).await? {
+        if share_codes::insert_code(connection, owner_id, &code, show_selling_price).await? {
             return Ok(());
         }
     }

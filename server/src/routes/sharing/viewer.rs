@@ -45,7 +45,7 @@ pub async fn redeem_code(
     enforce_rate_limit(&state, &limit).await?;
 
     let mut transaction = begin_privileged_write(&state, user.id).await?;
-    let Some(owner_id) = share_codes::lock_active(&mut transaction, &code).await? else {
+    let Some(owner_id) = share_codes::lock_active_code(&mut transaction, &code).await? else {
         return Err(ApiError::new(
             ErrorCode::InvalidShareCode,
             "code: is unknown or inactive",
@@ -58,7 +58,7 @@ pub async fn redeem_code(
         ));
     }
     share_codes::grant_access(&mut transaction, user.id, owner_id, &code).await?;
-    rate_limits::refund_attempt(&mut transaction, &limit).await?;
+    rate_limits::decrement_attempt_count(&mut transaction, &limit).await?;
     publish_access_change(&mut transaction, user.id, owner_id).await?;
     transaction.commit().await?;
 
@@ -87,8 +87,10 @@ pub async fn list_collections(
     user: AuthenticatedUser,
     Query(query): Query<SharingQuery>,
 ) -> ApiResult<Json<SharedCollectionPage>> {
-    let mut transaction = state.database.begin_as(user.id).await?;
-    let page = shared_collections::list(&mut transaction, query.after_key(), query.limit).await?;
+    let mut transaction = state.database.begin_user_transaction(user.id).await?;
+    let page =
+        shared_collections::list_collections(&mut transaction, query.after_key(), query.limit)
+            .await?;
     transaction.commit().await?;
     Ok(Json(SharedCollectionPage {
         cursor: page.encode_next_cursor(|collection| RecencyKey {
@@ -160,12 +162,12 @@ pub async fn list_pieces(
     Path(owner_id): Path<Uuid>,
     Query(query): Query<SharingQuery>,
 ) -> ApiResult<Json<SharedPiecePage>> {
-    let mut transaction = state.database.begin_as(user.id).await?;
+    let mut transaction = state.database.begin_user_transaction(user.id).await?;
     let page =
         shared_collections::list_pieces(&mut transaction, owner_id, query.after_key(), query.limit)
             .await?;
     if page.rows.is_empty() && !shared_collections::has_access(&mut transaction, owner_id).await? {
-        return Err(ApiError::not_found("shared collection"));
+        return Err(ApiError::new_not_found_error("shared collection"));
     }
     transaction.commit().await?;
     Ok(Json(SharedPiecePage {
@@ -183,10 +185,10 @@ async fn load_collection(
     viewer_id: Uuid,
     owner_id: Uuid,
 ) -> ApiResult<SharedCollection> {
-    let mut transaction = state.database.begin_as(viewer_id).await?;
-    let collection = shared_collections::find(&mut transaction, owner_id).await?;
+    let mut transaction = state.database.begin_user_transaction(viewer_id).await?;
+    let collection = shared_collections::find_collection(&mut transaction, owner_id).await?;
     transaction.commit().await?;
-    collection.ok_or_else(|| ApiError::not_found("shared collection"))
+    collection.ok_or_else(|| ApiError::new_not_found_error("shared collection"))
 }
 
 async fn publish_access_change(
@@ -194,6 +196,6 @@ async fn publish_access_change(
     viewer_id: Uuid,
     owner_id: Uuid,
 ) -> sqlx::Result<()> {
-    events::publish(connection, &[viewer_id], ServerEvent::SharedCollections).await?;
-    events::publish(connection, &[owner_id], ServerEvent::ShareCode).await
+    events::publish_event(connection, &[viewer_id], ServerEvent::SharedCollections).await?;
+    events::publish_event(connection, &[owner_id], ServerEvent::ShareCode).await
 }

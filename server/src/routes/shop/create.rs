@@ -108,7 +108,7 @@ pub async fn create_item(
 ) -> ApiResult<Created<ShopItem>> {
     let mut transaction = begin_write(&state, seller.id).await?;
     let item = request.into_item(load_user(&mut transaction, seller.id).await?);
-    if db::shop_items::insert(&mut transaction, &item).await? {
+    if db::shop_items::insert_item(&mut transaction, &item).await? {
         db::events::publish_shop_change(&mut transaction).await?;
     }
     let stored_item = load_own_item(&mut transaction, seller.id, item.id).await?;

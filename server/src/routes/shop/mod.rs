@@ -20,7 +20,7 @@ type WeightGrams = BoundedDecimal<6, 4>;
 type DiameterMillimeters = BoundedDecimal<4, 2>;
 type Mintage = BoundedDecimal<12, 0>;
 
-pub fn router() -> OpenApiRouter<AppState> {
+pub fn build_router() -> OpenApiRouter<AppState> {
     OpenApiRouter::default()
         .routes(routes!(read::list_items, create::create_item))
         .routes(routes!(read::get_item, update::update_item))
@@ -33,8 +33,8 @@ pub async fn load_own_item(
     seller_id: Uuid,
     item_id: Uuid,
 ) -> ApiResult<ShopItem> {
-    db::shop_items::find(connection, item_id)
+    db::shop_items::find_item(connection, item_id)
         .await?
         .filter(|item| item.seller_id == seller_id)
-        .ok_or_else(|| ApiError::not_found("shop item"))
+        .ok_or_else(|| ApiError::new_not_found_error("shop item"))
 }

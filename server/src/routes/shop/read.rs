@@ -113,11 +113,11 @@ async fn load_page(
     query: &ShopItemQuery,
 ) -> ApiResult<ShopItemPage> {
     let after_key = query.cursor.map(|Cursor(key)| key);
-    let mut transaction = state.database.begin_as(user_id).await?;
+    let mut transaction = state.database.begin_user_transaction(user_id).await?;
     let keys =
         shop_items::list_keys(&mut transaction, filter, query.sort, after_key, query.limit).await?;
     let item_ids: Vec<_> = keys.rows.iter().map(|key| key.id).collect();
-    let items = shop_items::find_many(&mut transaction, &item_ids).await?;
+    let items = shop_items::find_items(&mut transaction, &item_ids).await?;
     transaction.commit().await?;
     Ok(ShopItemPage {
         items,
@@ -138,11 +138,11 @@ pub async fn get_item(
     user: AuthenticatedUser,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<ShopItem>> {
-    let mut transaction = state.database.begin_as(user.id).await?;
-    let item = shop_items::find(&mut transaction, id).await?;
+    let mut transaction = state.database.begin_user_transaction(user.id).await?;
+    let item = shop_items::find_item(&mut transaction, id).await?;
     transaction.commit().await?;
     item.map(Json)
-        .ok_or_else(|| ApiError::not_found("shop item"))
+        .ok_or_else(|| ApiError::new_not_found_error("shop item"))
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -170,10 +170,10 @@ pub async fn look_up_items(
 ) -> ApiResult<Json<ShopItemList>> {
     if request.ids.len() > MAX_LOOKUP_COUNT {
         let message = format!("ids: must have at most {MAX_LOOKUP_COUNT} elements");
-        return Err(ApiError::validation_failed(message));
+        return Err(ApiError::new_validation_error(message));
     }
-    let mut transaction = state.database.begin_as(user.id).await?;
-    let mut items = shop_items::find_many(&mut transaction, &request.ids).await?;
+    let mut transaction = state.database.begin_user_transaction(user.id).await?;
+    let mut items = shop_items::find_items(&mut transaction, &request.ids).await?;
     transaction.commit().await?;
     items.retain(|item| item.status == ShopItemStatus::Active);
     Ok(Json(ShopItemList { items }))

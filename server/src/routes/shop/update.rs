@@ -114,7 +114,7 @@ pub async fn update_item(
     Json(request): Json<UpdateShopItemRequest>,
 ) -> ApiResult<Json<ShopItem>> {
     let mut transaction = begin_write(&state, seller.id).await?;
-    db::shop_items::lock_own(&mut transaction, seller.id, id).await?;
+    db::shop_items::lock_own_item(&mut transaction, seller.id, id).await?;
     let mut item = load_own_item(&mut transaction, seller.id, id).await?;
     if let Some(expected_stock) = request.expected_stock
         && expected_stock != item.stock
@@ -128,7 +128,7 @@ pub async fn update_item(
         db::photos::update_positions(&mut transaction, seller.id, &photo_ids).await?;
     }
     request.apply_fields(&mut item);
-    db::shop_items::update(&mut transaction, &item).await?;
+    db::shop_items::update_item(&mut transaction, &item).await?;
 
     db::events::publish_shop_change(&mut transaction).await?;
     let stored_item = load_own_item(&mut transaction, seller.id, id).await?;

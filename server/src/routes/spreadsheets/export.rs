@@ -74,7 +74,7 @@ pub async fn export_zip(
         ])
     })
     .await?;
-    let mut transaction = state.database.begin_as(user.id).await?;
+    let mut transaction = state.database.begin_user_transaction(user.id).await?;
     let photos = exports::list_photos(&mut transaction, user.id).await?;
     transaction.commit().await?;
 
@@ -94,12 +94,12 @@ async fn write_collection<Output: Send + 'static>(
     write_pieces: fn(&[PieceRecord], Language) -> Result<Output, ExportError>,
 ) -> anyhow::Result<Output> {
     // Acquired first, so that a waiting export holds no pieces in memory.
-    let permit = state.spreadsheet_pool.acquire().await;
-    let mut transaction = state.database.begin_as(user.id).await?;
+    let permit = state.spreadsheet_pool.acquire_permit().await;
+    let mut transaction = state.database.begin_user_transaction(user.id).await?;
     let pieces = exports::list_pieces(&mut transaction, user.id).await?;
     transaction.commit().await?;
     Ok(permit
-        .run(move || write_pieces(&pieces, user.language))
+        .run_task(move || write_pieces(&pieces, user.language))
         .await??)
 }
 

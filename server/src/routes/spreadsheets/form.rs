@@ -58,7 +58,7 @@ impl FromRequest<AppState> for ImportRequest {
 }
 
 async fn parse_form(mut multipart: Multipart) -> ApiResult<ImportRequest> {
-    let build_file_error = || ApiError::validation_failed("file: must be given exactly once");
+    let build_file_error = || ApiError::new_validation_error("file: must be given exactly once");
     let mut file = None;
     let mut column_mapping = Vec::new();
     let mut id = None;
@@ -109,5 +109,5 @@ async fn parse_text<Value: std::str::FromStr<Err: Display>>(
 ) -> ApiResult<Value> {
     let text = read_text(part, name, MAX_TEXT_PART_BYTES).await?;
     text.parse()
-        .map_err(|error| ApiError::validation_failed(format!("{name}: {error}")))
+        .map_err(|error| ApiError::new_validation_error(format!("{name}: {error}")))
 }

@@ -30,7 +30,7 @@ pub async fn list_imports(
     State(state): State<AppState>,
     user: AuthenticatedUser,
 ) -> ApiResult<Json<ImportList>> {
-    let mut transaction = state.database.begin_as(user.id).await?;
+    let mut transaction = state.database.begin_user_transaction(user.id).await?;
     let mut imports = imports::list_summaries(&mut transaction, user.id, None).await?;
     transaction.commit().await?;
     imports.retain(|import| import.remaining_count > 0);
@@ -49,12 +49,12 @@ pub async fn get_import(
     user: AuthenticatedUser,
     Path(id): Path<Uuid>,
 ) -> ApiResult<Json<ImportResult>> {
-    let mut transaction = state.database.begin_as(user.id).await?;
-    let result = imports::find(&mut transaction, user.id, id).await?;
+    let mut transaction = state.database.begin_user_transaction(user.id).await?;
+    let result = imports::find_import(&mut transaction, user.id, id).await?;
     transaction.commit().await?;
     result
         .map(Json)
-        .ok_or_else(|| ApiError::not_found("import"))
+        .ok_or_else(|| ApiError::new_not_found_error("import"))
 }
 
 /// Delete an import and its pieces, including their later edits and photos.
@@ -71,9 +71,9 @@ pub async fn undo_import(
 ) -> ApiResult<StatusCode> {
     let mut transaction = begin_write(&state, user.id).await?;
     let piece_ids = imports::list_imported_piece_ids(&mut transaction, user.id, id).await?;
-    let storage_keys = db::pieces::delete_many(&mut transaction, user.id, &piece_ids).await?;
-    if !imports::delete(&mut transaction, user.id, id).await? {
-        return Err(ApiError::not_found("import"));
+    let storage_keys = db::pieces::delete_pieces(&mut transaction, user.id, &piece_ids).await?;
+    if !imports::delete_import(&mut transaction, user.id, id).await? {
+        return Err(ApiError::new_not_found_error("import"));
     }
     jobs::enqueue_file_removal(&mut transaction, &storage_keys).await?;
     db::events::publish_piece_change(&mut transaction, user.id, Visibility::Viewers).await?;

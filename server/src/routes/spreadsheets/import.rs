@@ -43,7 +43,7 @@ pub async fn preview_import(
     State(state): State<AppState>,
     AuthenticatedUpload(user, request): AuthenticatedUpload<ImportRequest>,
 ) -> ApiResult<Json<ImportPreview>> {
-    let mut transaction = state.database.begin_as(user.id).await?;
+    let mut transaction = state.database.begin_user_transaction(user.id).await?;
     let default_currency = load_default_currency(&mut transaction, user.id).await?;
     transaction.commit().await?;
 
@@ -55,7 +55,7 @@ pub async fn preview_import(
             skipped_sheet_names: table.skipped_sheet_names().to_vec(),
         }))
     };
-    state.spreadsheet_pool.run(build_preview).await?
+    state.spreadsheet_pool.run_task(build_preview).await?
 }
 
 /// Import all the pieces of a spreadsheet, or none. A replay of `id` returns the first result.
@@ -78,7 +78,7 @@ pub async fn create_import(
     let import = convert_upload(&state, user.id, request).await?;
 
     let mut transaction = begin_write(&state, user.id).await?;
-    if let Some(first_result) = imports::find(&mut transaction, user.id, import.id).await? {
+    if let Some(first_result) = imports::find_import(&mut transaction, user.id, import.id).await? {
         return Ok(Created(first_result));
     }
     if !allow_duplicate
@@ -87,9 +87,9 @@ pub async fn create_import(
         let message = "file has already been imported; set allowDuplicate to import it again";
         return Err(ApiError::new(ErrorCode::DuplicateImport, message));
     }
-    imports::insert(&mut transaction, user.id, &import).await?;
+    imports::insert_import(&mut transaction, user.id, &import).await?;
     db::events::publish_piece_change(&mut transaction, user.id, Visibility::Viewers).await?;
-    let result = imports::find(&mut transaction, user.id, import.id).await?;
+    let result = imports::find_import(&mut transaction, user.id, import.id).await?;
     transaction.commit().await?;
     Ok(Created(result.context("the inserted import is missing")?))
 }
@@ -99,7 +99,7 @@ async fn convert_upload(
     user_id: Uuid,
     request: ImportRequest,
 ) -> ApiResult<NewImport> {
-    let mut transaction = state.database.begin_as(user_id).await?;
+    let mut transaction = state.database.begin_user_transaction(user_id).await?;
     let piece_ids = imports::list_collection_piece_ids(&mut transaction, user_id).await?;
     let options = ImportOptions {
         column_mapping: request.column_mapping,
@@ -118,12 +118,14 @@ async fn convert_upload(
             conversion: convert_table(&Table::read(&bytes)?, &options)?,
         })
     };
-    state.spreadsheet_pool.run(convert_file).await?
+    state.spreadsheet_pool.run_task(convert_file).await?
 }
 
 async fn load_default_currency(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<String> {
-    let user = db::users::find(connection, user_id).await?;
-    Ok(user.ok_or_else(ApiError::account_deleted)?.default_currency)
+    let user = db::users::find_user(connection, user_id).await?;
+    Ok(user
+        .ok_or_else(ApiError::new_account_deleted_error)?
+        .default_currency)
 }
 
 fn read_bytes(file: &UploadedFile) -> io::Result<Vec<u8>> {

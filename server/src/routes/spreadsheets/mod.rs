@@ -12,7 +12,7 @@ use utoipa_axum::routes;
 
 use crate::state::AppState;
 
-pub fn router() -> OpenApiRouter<AppState> {
+pub fn build_router() -> OpenApiRouter<AppState> {
     let body_limit = DefaultBodyLimit::max(form::MAX_SPREADSHEET_FORM_BYTES);
     OpenApiRouter::default()
         .routes(routes!(import::preview_import).layer(body_limit))

@@ -60,14 +60,14 @@ async fn deletion_removes_the_photo_files(pool: PgPool) {
 async fn deletion_keeps_the_photos_of_other_users(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
-    let stranger = app.create_user().await;
+    let other_user = app.create_user().await;
     user.create_piece_with_photo().await;
-    let (_, photo) = stranger.create_piece_with_photo().await;
+    let (_, photo) = other_user.create_piece_with_photo().await;
 
     user.delete_account().await;
 
     app.wait_for_jobs().await;
-    assert_eq!(stranger.get_rendition_statuses(&photo).await, [200; 3]);
+    assert_eq!(other_user.get_rendition_statuses(&photo).await, [200; 3]);
 }
 
 #[sqlx::test]

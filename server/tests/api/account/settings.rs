@@ -100,7 +100,7 @@ async fn wrong_current_password_changes_nothing(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn guessing_the_current_password_is_limited(pool: PgPool) {
+async fn password_change_is_refused_after_ten_failures(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
     for _ in 0..10 {

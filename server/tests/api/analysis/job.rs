@@ -104,7 +104,7 @@ async fn reader_error_marks_the_piece_as_failed(pool: PgPool) {
 async fn stored_suggestion_reaches_other_devices(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
-    let pause = app.reader.pause().await;
+    let pause = app.reader.pause_calls().await;
     create_pending_piece_with_photo(&user).await;
     let cursor = user.get("/pieces").await.json()["cursor"].take();
     let mut socket = EventSocket::subscribe(&user).await;
@@ -122,7 +122,7 @@ async fn stored_suggestion_reaches_other_devices(pool: PgPool) {
 async fn edit_during_the_analysis_is_kept(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
-    let pause = app.reader.pause().await;
+    let pause = app.reader.pause_calls().await;
     let piece = create_pending_piece_with_photo(&user).await;
     app.reader.wait_for_call().await;
 
@@ -139,7 +139,7 @@ async fn edit_during_the_analysis_is_kept(pool: PgPool) {
 async fn result_is_discarded_when_the_piece_is_no_longer_pending(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
-    let pause = app.reader.pause().await;
+    let pause = app.reader.pause_calls().await;
     let piece = create_pending_piece_with_photo(&user).await;
     app.reader.wait_for_call().await;
 
@@ -159,7 +159,7 @@ async fn result_is_discarded_when_the_piece_is_no_longer_pending(pool: PgPool) {
 async fn piece_deleted_during_the_analysis_stays_deleted(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
-    let pause = app.reader.pause().await;
+    let pause = app.reader.pause_calls().await;
     let piece = create_pending_piece_with_photo(&user).await;
     app.reader.wait_for_call().await;
 
@@ -174,7 +174,7 @@ async fn piece_deleted_during_the_analysis_stays_deleted(pool: PgPool) {
 async fn second_photo_during_the_analysis_is_read_too(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
-    let pause = app.reader.pause().await;
+    let pause = app.reader.pause_calls().await;
     let piece = create_pending_piece_with_photo(&user).await;
     app.reader.wait_for_call().await;
 

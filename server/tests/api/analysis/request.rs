@@ -22,7 +22,7 @@ async fn run_during_analysis(
     user: &TestUser,
     request: impl Future<Output = TestResponse>,
 ) -> TestResponse {
-    let pause = app.reader.pause().await;
+    let pause = app.reader.pause_calls().await;
     let send_request = async {
         app.reader.wait_for_call().await;
         let response = request.await;

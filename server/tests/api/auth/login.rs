@@ -31,7 +31,7 @@ async fn login_ignores_the_case_of_the_email(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn unknown_email_gets_the_same_reply_as_a_wrong_password(pool: PgPool) {
+async fn unknown_email_gets_the_same_response_as_a_wrong_password(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
 
@@ -68,7 +68,7 @@ async fn correct_password_is_refused_after_ten_failures(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn concurrent_guesses_cannot_exceed_the_limit(pool: PgPool) {
+async fn concurrent_attempts_cannot_exceed_the_limit(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
 

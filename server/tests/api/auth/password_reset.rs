@@ -101,9 +101,9 @@ async fn new_code_replaces_the_previous_one(pool: PgPool) {
 async fn code_of_another_account_is_refused(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
-    let stranger = app.create_user().await;
+    let other_user = app.create_user().await;
     request_reset_code(&app, &user).await;
-    let foreign_code = request_reset_code(&app, &stranger).await;
+    let foreign_code = request_reset_code(&app, &other_user).await;
 
     let response = confirm_reset(&user, &foreign_code).await;
 
@@ -111,7 +111,7 @@ async fn code_of_another_account_is_refused(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn unknown_email_gets_the_same_reply_and_no_mail(pool: PgPool) {
+async fn unknown_email_gets_the_same_response_and_no_mail(pool: PgPool) {
     let app = TestApp::start(pool).await;
 
     let response = app

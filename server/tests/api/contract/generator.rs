@@ -1,11 +1,11 @@
-//! Builds valid values from the schemas in `openapi.json`, and hostile variants of them.
+//! Builds valid values from the schemas in `openapi.json`, and fuzzed variants of them.
 
 use serde_json::{Value, json};
 use uuid::Uuid;
 
 use crate::harness::openapi::DOCUMENT;
 
-pub fn list_hostile_values() -> Vec<Value> {
+pub fn list_fuzzed_values() -> Vec<Value> {
     let numbers = json!([0, -1, 0.5, 1e308, i32::MAX, i32::MIN, u64::MAX]);
     let other_types = json!([null, true, [], [null], {}]);
     let texts = json!([

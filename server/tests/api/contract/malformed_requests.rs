@@ -1,4 +1,4 @@
-//! Each request is valid except for one hostile part. The harness checks every response against
+//! Each request is valid except for one fuzzed part. The harness checks every response against
 //! `openapi.json`, so these tests only add that none is a server error.
 
 use reqwest::RequestBuilder;
@@ -7,7 +7,7 @@ use reqwest::multipart::Form;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::generator::{build_valid_value, format_as_text, list_hostile_values, list_pointers};
+use super::generator::{build_valid_value, format_as_text, list_fuzzed_values, list_pointers};
 use crate::harness::openapi::{Operation, list_operations};
 use crate::harness::{TestApp, TestUser, build_file_part, build_jpeg};
 
@@ -28,7 +28,7 @@ impl Fixture {
         let app = TestApp::start(pool).await;
         let (user, owner) = (app.create_seller().await, app.create_user().await);
         user.issue_share_code().await;
-        user.redeem(&owner.issue_share_code().await)
+        user.redeem_code(&owner.issue_share_code().await)
             .await
             .assert_status(200);
         let (piece, photo) = user.create_piece_with_photo().await;
@@ -82,13 +82,11 @@ fn list_operations_with_body(media_type: &str) -> Vec<(Operation, &'static Value
         .collect()
 }
 
-fn build_form(fields: &Value, hostile_name: &str, hostile_value: &Value) -> Form {
+fn build_form(fields: &Value, fuzzed_name: &str, fuzzed_value: &Value) -> Form {
     let mut form = Form::new();
     for (name, value) in fields.as_object().unwrap().clone() {
         form = match name.as_str() {
-            name if name == hostile_name => {
-                form.text(name.to_owned(), format_as_text(hostile_value))
-            }
+            name if name == fuzzed_name => form.text(name.to_owned(), format_as_text(fuzzed_value)),
             "file" => form.part(name, build_file_part(build_jpeg())),
             _ if value.is_null() => form,
             _ => form.text(name, format_as_text(&value)),
@@ -118,13 +116,13 @@ async fn generated_json_bodies_pass_validation(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn hostile_json_fields_cause_no_server_error(pool: PgPool) {
+async fn fuzzed_json_fields_cause_no_server_error(pool: PgPool) {
     let fixture = Fixture::create(pool).await;
 
     for (operation, schema) in list_operations_with_body(JSON_TYPE) {
         let build_body = || build_valid_value(schema, &fixture.known_values);
         for pointer in list_pointers(&build_body()) {
-            for value in list_hostile_values() {
+            for value in list_fuzzed_values() {
                 let description = format!("{} with {pointer} = {value}", operation.id());
                 let mut body = build_body();
                 *body.pointer_mut(&pointer).unwrap() = value;
@@ -137,13 +135,13 @@ async fn hostile_json_fields_cause_no_server_error(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn hostile_form_fields_cause_no_server_error(pool: PgPool) {
+async fn fuzzed_form_fields_cause_no_server_error(pool: PgPool) {
     let fixture = Fixture::create(pool).await;
 
     for (operation, schema) in list_operations_with_body(FORM_TYPE) {
         let fields = build_valid_value(schema, &fixture.known_values);
         for name in fields.as_object().unwrap().keys() {
-            for value in list_hostile_values() {
+            for value in list_fuzzed_values() {
                 let description = format!("{} with {name} = {value}", operation.id());
                 let form = build_form(&fields, name, &value);
 
@@ -155,7 +153,7 @@ async fn hostile_form_fields_cause_no_server_error(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn hostile_parameters_cause_no_server_error(pool: PgPool) {
+async fn fuzzed_parameters_cause_no_server_error(pool: PgPool) {
     let fixture = Fixture::create(pool).await;
 
     for operation in list_operations() {
@@ -164,7 +162,7 @@ async fn hostile_parameters_cause_no_server_error(pool: PgPool) {
             .into_iter()
             .flatten()
         {
-            for value in list_hostile_values().iter().map(format_as_text) {
+            for value in list_fuzzed_values().iter().map(format_as_text) {
                 let name = &parameter["name"];
                 let description = format!("{} with {name} = {value}", operation.id());
 

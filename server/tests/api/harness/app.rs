@@ -117,7 +117,7 @@ impl TestApp {
             .sign_up(json!({ "displayName": "Víctor" }))
             .await;
         viewer
-            .redeem(&owner.issue_share_code().await)
+            .redeem_code(&owner.issue_share_code().await)
             .await
             .assert_status(200);
         (owner, viewer)

@@ -217,7 +217,7 @@ impl TestUser {
             .assert_status(200);
     }
 
-    pub async fn redeem(&self, code: &str) -> TestResponse {
+    pub async fn redeem_code(&self, code: &str) -> TestResponse {
         self.post("/share/redeem", json!({ "code": code })).await
     }
 

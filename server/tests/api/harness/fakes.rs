@@ -34,7 +34,7 @@ impl FakeReader {
     }
 
     /// Calls block until the guard is dropped.
-    pub async fn pause(&self) -> RwLockWriteGuard<'_, ()> {
+    pub async fn pause_calls(&self) -> RwLockWriteGuard<'_, ()> {
         self.pause_lock.write().await
     }
 
@@ -48,7 +48,11 @@ impl FakeReader {
 }
 
 impl PieceReader for FakeReader {
-    fn read(&self, images: &[RgbImage], language: Language) -> anyhow::Result<Option<Suggestion>> {
+    fn read_images(
+        &self,
+        images: &[RgbImage],
+        language: Language,
+    ) -> anyhow::Result<Option<Suggestion>> {
         self.calls.lock().unwrap().push(ReaderCall {
             image_count: images.len(),
             language,
@@ -88,7 +92,7 @@ impl FakeMailer {
 }
 
 impl Mailer for FakeMailer {
-    fn send(&self, mail: Mail) -> BoxFuture<'_, anyhow::Result<()>> {
+    fn send_mail(&self, mail: Mail) -> BoxFuture<'_, anyhow::Result<()>> {
         Box::pin(async move {
             if self.remaining_failure_count.load(Ordering::SeqCst) > 0 {
                 self.remaining_failure_count.fetch_sub(1, Ordering::SeqCst);

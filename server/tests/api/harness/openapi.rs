@@ -41,7 +41,7 @@ impl Operation {
         segments.join("/")
     }
 
-    fn matches(&self, method: &Method, path: &str) -> bool {
+    fn matches_request(&self, method: &Method, path: &str) -> bool {
         let mut segment_pairs = self.path_template.split('/').zip(path.split('/'));
         self.method == method
             && self.path_template.split('/').count() == path.split('/').count()
@@ -69,7 +69,7 @@ pub(super) fn assert_response_matches_schema(method: &Method, path: &str, respon
     let operations = list_operations();
     let Some(operation) = operations
         .iter()
-        .find(|operation| operation.matches(method, path))
+        .find(|operation| operation.matches_request(method, path))
     else {
         assert!(
             matches!(response.status, 404 | 405),

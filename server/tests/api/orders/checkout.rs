@@ -145,7 +145,7 @@ async fn checkout_id_of_another_buyer_does_not_return_their_order(pool: PgPool) 
     let app = TestApp::start(pool).await;
     let seller = app.create_seller().await;
     let buyer = app.create_user().await;
-    let stranger = app.create_user().await;
+    let other_user = app.create_user().await;
     let item = seller.create_item(json!({})).await;
     let checkout = build_checkout(&[build_line(&item, 1)], json!({}));
     buyer
@@ -153,7 +153,7 @@ async fn checkout_id_of_another_buyer_does_not_return_their_order(pool: PgPool) 
         .await
         .assert_status(201);
 
-    let response = stranger.post("/orders", checkout).await;
+    let response = other_user.post("/orders", checkout).await;
 
     response.assert_error(409, "out_of_stock");
 }

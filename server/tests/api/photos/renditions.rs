@@ -133,8 +133,8 @@ async fn photo_must_not_be_cached(pool: PgPool) {
 async fn foreign_photo_is_not_found_in_any_rendition(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
-    let stranger = app.create_user().await;
+    let other_user = app.create_user().await;
     let (_, photo) = user.create_piece_with_photo().await;
 
-    assert_eq!(stranger.get_rendition_statuses(&photo).await, [404; 3]);
+    assert_eq!(other_user.get_rendition_statuses(&photo).await, [404; 3]);
 }

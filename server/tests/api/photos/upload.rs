@@ -108,10 +108,10 @@ async fn concurrent_replays_store_one_photo(pool: PgPool) {
 async fn foreign_piece_takes_no_photo(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
-    let stranger = app.create_user().await;
+    let other_user = app.create_user().await;
     let piece = user.create_piece(json!({})).await;
 
-    let response = stranger.upload_photo(&piece, build_jpeg()).await;
+    let response = other_user.upload_photo(&piece, build_jpeg()).await;
 
     response.assert_error(404, "not_found");
     assert_eq!(app.list_photo_files().len(), 0);
@@ -121,9 +121,9 @@ async fn foreign_piece_takes_no_photo(pool: PgPool) {
 async fn id_of_a_foreign_photo_cannot_be_taken(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
-    let stranger = app.create_user().await;
+    let other_user = app.create_user().await;
     let piece = user.create_piece(json!({})).await;
-    let (_, foreign_photo) = stranger.create_piece_with_photo().await;
+    let (_, foreign_photo) = other_user.create_piece_with_photo().await;
     let form = build_photo_form(
         get_id(&foreign_photo).parse().unwrap(),
         &piece,
@@ -134,7 +134,7 @@ async fn id_of_a_foreign_photo_cannot_be_taken(pool: PgPool) {
 
     response.assert_error(404, "not_found");
     assert_eq!(
-        stranger.get_rendition_statuses(&foreign_photo).await,
+        other_user.get_rendition_statuses(&foreign_photo).await,
         [200; 3]
     );
     assert_eq!(app.list_photo_files().len(), 3);

@@ -78,11 +78,11 @@ async fn concurrent_replays_create_one_piece(pool: PgPool) {
 async fn id_of_a_foreign_piece_cannot_be_taken(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
-    let stranger = app.create_user().await;
+    let other_user = app.create_user().await;
     let piece = user.create_piece(json!({})).await;
     let body = build_piece(json!({ "id": piece["id"], "title": "Overwritten" }));
 
-    let response = stranger.post("/pieces", body).await;
+    let response = other_user.post("/pieces", body).await;
 
     response.assert_error(404, "not_found");
     assert_eq!(user.get_piece(&piece).await, piece);
@@ -92,10 +92,10 @@ async fn id_of_a_foreign_piece_cannot_be_taken(pool: PgPool) {
 async fn foreign_piece_cannot_be_read(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
-    let stranger = app.create_user().await;
+    let other_user = app.create_user().await;
     let piece = user.create_piece(json!({})).await;
 
-    let response = stranger.get(&build_path("/pieces", &piece)).await;
+    let response = other_user.get(&build_path("/pieces", &piece)).await;
 
     response.assert_error(404, "not_found");
 }

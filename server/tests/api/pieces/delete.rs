@@ -55,10 +55,10 @@ async fn deleted_piece_takes_no_photo(pool: PgPool) {
 async fn tombstone_is_not_revealed_to_other_users(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
-    let stranger = app.create_user().await;
+    let other_user = app.create_user().await;
     let piece = create_deleted_piece(&user).await;
 
-    let response = stranger.edit_piece(&piece, json!({})).await;
+    let response = other_user.edit_piece(&piece, json!({})).await;
 
     response.assert_error(404, "not_found");
 }
@@ -80,10 +80,10 @@ async fn deletion_removes_the_photo_files(pool: PgPool) {
 async fn foreign_piece_cannot_be_deleted(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
-    let stranger = app.create_user().await;
+    let other_user = app.create_user().await;
     let piece = user.create_piece(json!({})).await;
 
-    let response = stranger.delete_piece(&piece).await;
+    let response = other_user.delete_piece(&piece).await;
 
     response.assert_error(404, "not_found");
     assert_eq!(user.get_piece(&piece).await, piece);

@@ -8,7 +8,7 @@ use crate::harness::{TestApp, TestUser, assert_fields, merge_json};
 const EARLIER: &str = "2024-02-01T00:00:00.000Z";
 const LATER: &str = "2024-03-01T00:00:00.000Z";
 
-async fn edit_at(user: &TestUser, piece: &Value, updated_at: &str, changes: Value) -> Value {
+async fn edit_piece_at(user: &TestUser, piece: &Value, updated_at: &str, changes: Value) -> Value {
     let body = merge_json(changes, json!({ "updatedAt": updated_at }));
     user.edit_piece(piece, body).await.json()
 }
@@ -19,7 +19,7 @@ async fn every_field_can_be_edited(pool: PgPool) {
     let user = app.create_user().await;
     let piece = user.create_piece(json!({})).await;
 
-    edit_at(&user, &piece, LATER, build_all_fields()).await;
+    edit_piece_at(&user, &piece, LATER, build_all_fields()).await;
 
     assert_fields(&user.get_piece(&piece).await, build_all_fields());
 }
@@ -30,7 +30,7 @@ async fn absent_fields_keep_their_values(pool: PgPool) {
     let user = app.create_user().await;
     let piece = user.create_piece(build_all_fields()).await;
 
-    let edited_piece = edit_at(&user, &piece, LATER, json!({ "year": 1954 })).await;
+    let edited_piece = edit_piece_at(&user, &piece, LATER, json!({ "year": 1954 })).await;
 
     assert_eq!(
         edited_piece,
@@ -45,7 +45,7 @@ async fn null_clears_a_field(pool: PgPool) {
     let piece = user.create_piece(build_all_fields()).await;
     let changes = json!({ "notes": null, "year": null, "pricePaid": null, "condition": null });
 
-    let edited_piece = edit_at(&user, &piece, LATER, changes.clone()).await;
+    let edited_piece = edit_piece_at(&user, &piece, LATER, changes.clone()).await;
 
     assert_fields(&edited_piece, changes);
 }
@@ -80,9 +80,9 @@ async fn older_edit_of_another_field_is_kept(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
     let piece = user.create_piece(json!({})).await;
-    edit_at(&user, &piece, LATER, json!({ "title": "Duro" })).await;
+    edit_piece_at(&user, &piece, LATER, json!({ "title": "Duro" })).await;
 
-    let merged_piece = edit_at(&user, &piece, EARLIER, json!({ "year": 1870 })).await;
+    let merged_piece = edit_piece_at(&user, &piece, EARLIER, json!({ "year": 1870 })).await;
 
     assert_fields(
         &merged_piece,
@@ -99,7 +99,7 @@ async fn every_field_has_its_own_timestamp(pool: PgPool) {
 
     for (name, value) in build_all_fields().as_object().unwrap() {
         updated_at -= TimeDelta::seconds(1);
-        edit_at(
+        edit_piece_at(
             &user,
             &piece,
             &updated_at.to_rfc3339(),
@@ -116,9 +116,9 @@ async fn older_edit_of_the_same_field_loses(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
     let piece = user.create_piece(json!({})).await;
-    edit_at(&user, &piece, LATER, json!({ "title": "Later" })).await;
+    edit_piece_at(&user, &piece, LATER, json!({ "title": "Later" })).await;
 
-    let merged_piece = edit_at(&user, &piece, EARLIER, json!({ "title": "Earlier" })).await;
+    let merged_piece = edit_piece_at(&user, &piece, EARLIER, json!({ "title": "Earlier" })).await;
 
     assert_eq!(merged_piece["title"], "Later");
 }
@@ -131,7 +131,7 @@ async fn edit_older_than_the_creation_loses(pool: PgPool) {
         .create_piece(json!({ "title": "Later", "updatedAt": LATER }))
         .await;
 
-    let merged_piece = edit_at(&user, &piece, EARLIER, json!({ "title": "Earlier" })).await;
+    let merged_piece = edit_piece_at(&user, &piece, EARLIER, json!({ "title": "Earlier" })).await;
 
     assert_eq!(merged_piece, piece);
 }
@@ -141,9 +141,9 @@ async fn edit_with_an_equal_timestamp_is_applied(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
     let piece = user.create_piece(json!({})).await;
-    edit_at(&user, &piece, LATER, json!({ "title": "First" })).await;
+    edit_piece_at(&user, &piece, LATER, json!({ "title": "First" })).await;
 
-    let merged_piece = edit_at(&user, &piece, LATER, json!({ "title": "Second" })).await;
+    let merged_piece = edit_piece_at(&user, &piece, LATER, json!({ "title": "Second" })).await;
 
     assert_eq!(merged_piece["title"], "Second");
 }
@@ -154,7 +154,7 @@ async fn clock_a_year_ahead_does_not_block_later_edits(pool: PgPool) {
     let user = app.create_user().await;
     let next_year = (Utc::now() + TimeDelta::days(365)).to_rfc3339();
     let piece = user.create_piece(json!({ "updatedAt": next_year })).await;
-    edit_at(&user, &piece, &next_year, json!({ "title": "Ahead" })).await;
+    edit_piece_at(&user, &piece, &next_year, json!({ "title": "Ahead" })).await;
     let changes = json!({ "title": "Now", "year": 1870 });
 
     let response = user.edit_piece(&piece, changes.clone()).await;
@@ -172,7 +172,7 @@ async fn concurrent_edits_of_different_fields_are_all_kept(pool: PgPool) {
         .as_object()
         .unwrap()
         .iter()
-        .map(|(name, value)| edit_at(&user, &piece, LATER, json!({ name: value })));
+        .map(|(name, value)| edit_piece_at(&user, &piece, LATER, json!({ name: value })));
 
     futures_util::future::join_all(edits).await;
 
@@ -183,10 +183,10 @@ async fn concurrent_edits_of_different_fields_are_all_kept(pool: PgPool) {
 async fn foreign_piece_cannot_be_edited(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
-    let stranger = app.create_user().await;
+    let other_user = app.create_user().await;
     let piece = user.create_piece(json!({})).await;
 
-    let response = stranger.edit_piece(&piece, json!({ "year": 1870 })).await;
+    let response = other_user.edit_piece(&piece, json!({ "year": 1870 })).await;
 
     response.assert_error(404, "not_found");
     assert_eq!(user.get_piece(&piece).await, piece);

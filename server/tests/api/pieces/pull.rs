@@ -7,7 +7,7 @@ use sqlx::PgPool;
 
 use crate::harness::{TestApp, TestResponse, TestUser, assert_fields, build_path, get_id};
 
-async fn pull_after(user: &TestUser, page: &Value) -> TestResponse {
+async fn pull_changes_after(user: &TestUser, page: &Value) -> TestResponse {
     let cursor = page["cursor"].as_str().unwrap();
     user.get(&format!("/pieces?limit=2&cursor={cursor}")).await
 }
@@ -28,7 +28,7 @@ impl Replica {
 
     async fn pull_all_pages(&mut self, user: &TestUser) {
         loop {
-            self.last_page = pull_after(user, &self.last_page).await.json();
+            self.last_page = pull_changes_after(user, &self.last_page).await.json();
             for piece in self.last_page["pieces"].as_array().unwrap() {
                 self.pieces_by_id
                     .insert(get_id(piece).to_owned(), piece.clone());
@@ -60,8 +60,8 @@ async fn create_edit_and_delete_pieces(user: &TestUser) {
 async fn pull_contains_no_foreign_piece(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
-    let stranger = app.create_user().await;
-    stranger.create_piece(json!({})).await;
+    let other_user = app.create_user().await;
+    other_user.create_piece(json!({})).await;
 
     let page = user.get("/pieces").await.json();
 
@@ -97,7 +97,7 @@ async fn pull_returns_only_what_changed_after_the_cursor(pool: PgPool) {
         .await
         .json();
 
-    let page = pull_after(&user, &first_page).await.json();
+    let page = pull_changes_after(&user, &first_page).await.json();
 
     assert_eq!(page["pieces"], json!([edited_piece]));
 }
@@ -110,7 +110,7 @@ async fn pull_reports_a_deletion(pool: PgPool) {
     let first_page = user.get("/pieces").await.json();
     user.delete_piece(&piece).await.assert_status(204);
 
-    let page = pull_after(&user, &first_page).await.json();
+    let page = pull_changes_after(&user, &first_page).await.json();
 
     assert_fields(&page, json!({ "pieces": [], "deletedIds": [piece["id"]] }));
 }
@@ -123,7 +123,7 @@ async fn pull_reports_a_new_photo(pool: PgPool) {
     let first_page = user.get("/pieces").await.json();
     let photo = user.create_photo(&piece).await;
 
-    let page = pull_after(&user, &first_page).await.json();
+    let page = pull_changes_after(&user, &first_page).await.json();
 
     assert_eq!(page["pieces"][0]["photos"], json!([photo]));
 }
@@ -138,7 +138,7 @@ async fn pull_reports_a_removed_photo(pool: PgPool) {
         .await
         .assert_status(204);
 
-    let page = pull_after(&user, &first_page).await.json();
+    let page = pull_changes_after(&user, &first_page).await.json();
 
     assert_eq!(page["pieces"][0]["photos"], json!([]));
 }
@@ -181,7 +181,7 @@ async fn cursor_ahead_of_the_database_is_expired(pool: PgPool) {
     app.execute_sql("DELETE FROM pieces; UPDATE users SET piece_revision = 0")
         .await;
 
-    let response = pull_after(&user, &first_page).await;
+    let response = pull_changes_after(&user, &first_page).await;
 
     response.assert_error(409, "cursor_expired");
 }

@@ -38,7 +38,7 @@ async fn redeem_ignores_case_spaces_and_hyphens(pool: PgPool) {
     let code = owner.issue_share_code().await.to_lowercase();
 
     let response = user
-        .redeem(&format!(" {} - {} ", &code[..4], &code[4..]))
+        .redeem_code(&format!(" {} - {} ", &code[..4], &code[4..]))
         .await;
 
     assert_fields(
@@ -53,9 +53,9 @@ async fn redeem_can_be_repeated(pool: PgPool) {
     let owner = app.create_user().await;
     let user = app.create_user().await;
     let code = owner.issue_share_code().await;
-    let first_result = user.redeem(&code).await.json();
+    let first_result = user.redeem_code(&code).await.json();
 
-    assert_eq!(user.redeem(&code).await.json(), first_result);
+    assert_eq!(user.redeem_code(&code).await.json(), first_result);
 }
 
 #[sqlx::test]
@@ -63,7 +63,7 @@ async fn redeem_unknown_code_returns_404(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
 
-    user.redeem("00000000")
+    user.redeem_code("00000000")
         .await
         .assert_error(404, "invalid_share_code");
 }
@@ -74,37 +74,41 @@ async fn redeem_own_code_returns_409(pool: PgPool) {
     let user = app.create_user().await;
     let code = user.issue_share_code().await;
 
-    user.redeem(&code).await.assert_error(409, "own_share_code");
+    user.redeem_code(&code)
+        .await
+        .assert_error(409, "own_share_code");
 }
 
 #[sqlx::test]
-async fn valid_code_is_refused_after_ten_wrong_guesses(pool: PgPool) {
+async fn valid_code_is_refused_after_ten_wrong_attempts(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let owner = app.create_user().await;
     let user = app.create_user().await;
     let code = owner.issue_share_code().await;
     for _ in 0..10 {
-        user.redeem("00000000").await.assert_status(404);
+        user.redeem_code("00000000").await.assert_status(404);
     }
 
-    user.redeem(&code).await.assert_error(429, "rate_limited");
+    user.redeem_code(&code)
+        .await
+        .assert_error(429, "rate_limited");
 }
 
 #[sqlx::test]
-async fn successful_redemption_does_not_reset_the_guess_count(pool: PgPool) {
+async fn successful_redemption_does_not_reset_the_attempt_count(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let owner = app.create_user().await;
     let user = app.create_user().await;
     for _ in 0..9 {
-        user.redeem("00000000").await.assert_status(404);
+        user.redeem_code("00000000").await.assert_status(404);
     }
 
-    user.redeem(&owner.issue_share_code().await)
+    user.redeem_code(&owner.issue_share_code().await)
         .await
         .assert_status(200);
 
-    user.redeem("00000000").await.assert_status(404);
-    user.redeem("00000000").await.assert_status(429);
+    user.redeem_code("00000000").await.assert_status(404);
+    user.redeem_code("00000000").await.assert_status(429);
 }
 
 #[sqlx::test]
@@ -116,7 +120,7 @@ async fn regeneration_invalidates_the_old_code(pool: PgPool) {
 
     owner.issue_share_code().await;
 
-    user.redeem(&old_code)
+    user.redeem_code(&old_code)
         .await
         .assert_error(404, "invalid_share_code");
 }
@@ -184,7 +188,7 @@ async fn revocation_issues_no_new_code(pool: PgPool) {
     owner.delete("/share/code").await.assert_status(204);
 
     assert!(owner.get("/share/code").await.json()["code"].is_null());
-    user.redeem(&code).await.assert_status(404);
+    user.redeem_code(&code).await.assert_status(404);
 }
 
 #[sqlx::test]
@@ -206,7 +210,7 @@ async fn owner_lists_the_viewers_newest_first(pool: PgPool) {
     let code = owner.issue_share_code().await;
     for name in ["First", "Second", "Third"] {
         let viewer = app.anonymous.sign_up(json!({ "displayName": name })).await;
-        viewer.redeem(&code).await.assert_status(200);
+        viewer.redeem_code(&code).await.assert_status(200);
     }
 
     let viewers = owner

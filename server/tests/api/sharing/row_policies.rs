@@ -11,7 +11,12 @@ const INSUFFICIENT_PRIVILEGE: &str = "42501";
 
 /// Returns every value of every table and view column that the request role may select.
 async fn dump_readable_values(app: &TestApp, user: &TestUser) -> String {
-    let mut transaction = app.state.database.begin_as(user.id).await.unwrap();
+    let mut transaction = app
+        .state
+        .database
+        .begin_user_transaction(user.id)
+        .await
+        .unwrap();
     let statements: Vec<String> = sqlx::query_scalar(
         "SELECT format('SELECT %I::text FROM %I.%I', column_name, table_schema, table_name)
          FROM information_schema.columns
@@ -30,8 +35,13 @@ async fn dump_readable_values(app: &TestApp, user: &TestUser) -> String {
 }
 
 /// Returns the number of affected rows, or the SQLSTATE of the error.
-async fn execute_as(app: &TestApp, user: &TestUser, sql: &str) -> Result<u64, String> {
-    let mut transaction = app.state.database.begin_as(user.id).await.unwrap();
+async fn execute_sql_as(app: &TestApp, user: &TestUser, sql: &str) -> Result<u64, String> {
+    let mut transaction = app
+        .state
+        .database
+        .begin_user_transaction(user.id)
+        .await
+        .unwrap();
     match sqlx::query(AssertSqlSafe(sql))
         .execute(&mut *transaction)
         .await
@@ -92,13 +102,13 @@ async fn viewer_cannot_select_the_email_of_the_owner(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn stranger_cannot_select_any_row_of_the_owner(pool: PgPool) {
+async fn other_user_cannot_select_any_row_of_the_owner(pool: PgPool) {
     let app = TestApp::start(pool).await;
-    let stranger = app.create_user().await;
+    let other_user = app.create_user().await;
     let (owner, _) = app.create_owner_and_viewer().await;
     let (piece, photo) = owner.create_piece_with_photo().await;
 
-    let values = dump_readable_values(&app, &stranger).await;
+    let values = dump_readable_values(&app, &other_user).await;
 
     assert!(!values.contains(&owner.id.to_string()));
     assert!(!values.contains(get_id(&piece)));
@@ -119,15 +129,15 @@ async fn access_row_of_an_inactive_code_selects_nothing(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn stranger_cannot_select_an_order(pool: PgPool) {
+async fn other_user_cannot_select_an_order(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let seller = app.create_seller().await;
     let buyer = app.create_user().await;
-    let stranger = app.create_user().await;
+    let other_user = app.create_user().await;
     let item = seller.create_item(json!({})).await;
     let order = buyer.create_order(&item).await;
 
-    let values = dump_readable_values(&app, &stranger).await;
+    let values = dump_readable_values(&app, &other_user).await;
 
     assert!(!values.contains(get_id(&order)));
 }
@@ -138,7 +148,7 @@ async fn viewer_cannot_update_a_piece(pool: PgPool) {
     let (owner, viewer) = app.create_owner_and_viewer().await;
     owner.create_piece(json!({})).await;
 
-    let result = execute_as(&app, &viewer, "UPDATE pieces SET year = 1870").await;
+    let result = execute_sql_as(&app, &viewer, "UPDATE pieces SET year = 1870").await;
 
     assert_eq!(result, Ok(0));
 }
@@ -148,7 +158,7 @@ async fn viewer_cannot_turn_selling_prices_on(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let (_, viewer) = app.create_owner_and_viewer().await;
 
-    let result = execute_as(
+    let result = execute_sql_as(
         &app,
         &viewer,
         "UPDATE share_codes SET show_selling_price = true",
@@ -169,7 +179,7 @@ async fn request_role_cannot_grant_access(pool: PgPool) {
         user.id, owner.id
     );
 
-    let result = execute_as(&app, &user, &sql).await;
+    let result = execute_sql_as(&app, &user, &sql).await;
 
     assert_eq!(result.unwrap_err(), INSUFFICIENT_PRIVILEGE);
 }
@@ -179,7 +189,7 @@ async fn request_role_cannot_change_a_role(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
 
-    let result = execute_as(&app, &user, "UPDATE users SET role = 'seller'").await;
+    let result = execute_sql_as(&app, &user, "UPDATE users SET role = 'seller'").await;
 
     assert_eq!(result.unwrap_err(), INSUFFICIENT_PRIVILEGE);
 }
@@ -189,7 +199,7 @@ async fn request_role_cannot_select_a_password_hash(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
 
-    let result = execute_as(&app, &user, "SELECT password_hash FROM users").await;
+    let result = execute_sql_as(&app, &user, "SELECT password_hash FROM users").await;
 
     assert_eq!(result.unwrap_err(), INSUFFICIENT_PRIVILEGE);
 }

@@ -139,7 +139,7 @@ async fn viewer_lists_the_collections_newest_first(pool: PgPool) {
     let (owner, viewer) = app.create_owner_and_viewer().await;
     let second_owner = app.create_user().await;
     viewer
-        .redeem(&second_owner.issue_share_code().await)
+        .redeem_code(&second_owner.issue_share_code().await)
         .await
         .assert_status(200);
 
@@ -167,22 +167,22 @@ async fn leaving_ends_the_access(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn stranger_cannot_view_a_shared_collection(pool: PgPool) {
+async fn other_user_cannot_view_a_shared_collection(pool: PgPool) {
     let app = TestApp::start(pool).await;
-    let stranger = app.create_user().await;
+    let other_user = app.create_user().await;
     let (owner, _) = app.create_owner_and_viewer().await;
     let (_, photo) = owner.create_piece_with_photo().await;
 
-    let summary = stranger
+    let summary = other_user
         .get(&format!("/share/collections/{}", owner.id))
         .await;
 
     summary.assert_error(404, "not_found");
-    stranger
+    other_user
         .get_shared_pieces(&owner)
         .await
         .assert_error(404, "not_found");
-    assert_eq!(stranger.get_rendition_statuses(&photo).await, [404; 3]);
+    assert_eq!(other_user.get_rendition_statuses(&photo).await, [404; 3]);
 }
 
 #[sqlx::test]

@@ -47,6 +47,16 @@ pub async fn decrement_attempt_count(
     Ok(())
 }
 
+pub async fn delete_window(connection: &mut PgConnection, limit: &RateLimit) -> sqlx::Result<()> {
+    query!(
+        "DELETE FROM rate_limits WHERE key_hash = $1",
+        hash_secret(&limit.key)
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
 pub async fn delete_expired_windows(connection: &mut PgConnection) -> sqlx::Result<()> {
     query!("DELETE FROM rate_limits WHERE expires_at <= now()")
         .execute(connection)

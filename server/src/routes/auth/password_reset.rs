@@ -8,7 +8,7 @@ use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::jobs::{self, Job};
 use crate::models::input::{Email, Password};
 use crate::models::rate_limit::RateLimit;
-use crate::routes::extract::Json;
+use crate::routes::extract::{ClientAddress, Json};
 use crate::routes::guards::enforce_rate_limit;
 use crate::state::AppState;
 
@@ -58,6 +58,7 @@ pub struct ConfirmPasswordResetRequest {
 )]
 pub async fn confirm_password_reset(
     State(state): State<AppState>,
+    ClientAddress(client_address): ClientAddress,
     Json(request): Json<ConfirmPasswordResetRequest>,
 ) -> ApiResult<StatusCode> {
     let refusal = ApiError::new(
@@ -85,6 +86,9 @@ pub async fn confirm_password_reset(
     db::reset_codes::delete_code(&mut transaction, user_id).await?;
     db::users::update_password_hash(&mut transaction, user_id, &password_hash).await?;
     db::sessions::revoke_all_sessions(&mut transaction, user_id, None).await?;
+    // The failed logins that led to the reset must not block the new password.
+    let login_limit = RateLimit::for_login(&request.email, client_address);
+    db::rate_limits::delete_window(&mut transaction, &login_limit).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
 }

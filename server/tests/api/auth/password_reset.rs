@@ -47,6 +47,24 @@ async fn reset_revokes_every_session(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn new_password_is_accepted_after_ten_failed_logins(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let user = app.create_user().await;
+    for _ in 0..10 {
+        user.log_in(&user.email, "incorrect")
+            .await
+            .assert_status(401);
+    }
+    let reset_code = request_reset_code(&app, &user).await;
+
+    confirm_reset(&user, &reset_code).await.assert_status(204);
+
+    user.log_in(&user.email, NEW_PASSWORD)
+        .await
+        .assert_status(200);
+}
+
+#[sqlx::test]
 async fn code_works_once(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;

@@ -9,19 +9,21 @@ use crate::models::order::{Order, OrderStatus};
 use crate::models::user::User;
 use crate::state::AppState;
 
-/// Generates the code here, so that it is never stored in clear and its lifetime starts when
-/// the mail is sent.
+/// Generates the code here, so that it is never stored in clear. Only a sent code is stored:
+/// each retry would otherwise replace the current code and restart its attempt count.
 pub async fn send_reset_code(state: &AppState, user_id: Uuid) -> anyhow::Result<()> {
     let mut connection = state.database.acquire_privileged_connection().await?;
     let Some(user) = db::users::find_user(&mut connection, user_id).await? else {
         return Ok(());
     };
-    let reset_code = generate_reset_code();
-    db::reset_codes::replace_code(&mut connection, user_id, &reset_code).await?;
     drop(connection);
 
+    let reset_code = generate_reset_code();
     let mail = templates::render_reset_code(&user, &reset_code);
-    state.mailer.send_mail(mail).await
+    state.mailer.send_mail(mail).await?;
+
+    let mut connection = state.database.acquire_privileged_connection().await?;
+    Ok(db::reset_codes::replace_code(&mut connection, user_id, &reset_code).await?)
 }
 
 pub async fn send_new_order(

@@ -1,7 +1,7 @@
 use serde_json::json;
 use sqlx::PgPool;
 
-use crate::harness::{PASSWORD, TestApp, TestResponse, TestUser};
+use crate::harness::{PASSWORD, TestApp, TestResponse, TestUser, wait_until};
 
 const NEW_PASSWORD: &str = "a different password";
 
@@ -113,6 +113,23 @@ async fn new_code_replaces_the_previous_one(pool: PgPool) {
     let response = confirm_reset(&user, &previous_code).await;
 
     response.assert_error(422, "invalid_reset_code");
+}
+
+#[sqlx::test]
+async fn code_that_cannot_be_sent_does_not_replace_the_previous_one(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let user = app.create_user().await;
+    let previous_code = request_reset_code(&app, &user).await;
+    app.mailer.fail_next_sends(usize::MAX);
+    user.request_password_reset(&user.email)
+        .await
+        .assert_status(204);
+    let is_retry_scheduled = async || app.count_rows("apalis.jobs").await > 2;
+    wait_until("a retry is scheduled", is_retry_scheduled).await;
+
+    let response = confirm_reset(&user, &previous_code).await;
+
+    response.assert_status(204);
 }
 
 #[sqlx::test]

@@ -8,8 +8,9 @@ use tokio::sync::{OwnedSemaphorePermit, Semaphore};
 #[derive(Clone)]
 pub struct BlockingPool(Arc<Semaphore>);
 
-/// The right to run one closure on a [`BlockingPool`].
-pub struct BlockingPermit(OwnedSemaphorePermit);
+/// One slot of a [`BlockingPool`], which is released when the permit is dropped and its task
+/// has returned.
+pub struct BlockingPermit(Arc<OwnedSemaphorePermit>);
 
 impl BlockingPool {
     pub fn new(concurrency: NonZeroUsize) -> Self {
@@ -18,7 +19,7 @@ impl BlockingPool {
 
     pub async fn acquire_permit(&self) -> BlockingPermit {
         let permit = self.0.clone().acquire_owned().await;
-        BlockingPermit(permit.expect("the semaphore is never closed"))
+        BlockingPermit(Arc::new(permit.expect("the semaphore is never closed")))
     }
 
     pub async fn run_task<T: Send + 'static>(
@@ -31,14 +32,35 @@ impl BlockingPool {
 
 impl BlockingPermit {
     pub async fn run_task<T: Send + 'static>(
-        self,
+        &self,
         task: impl FnOnce() -> T + Send + 'static,
     ) -> anyhow::Result<T> {
-        // The thread owns the permit, because it keeps running when the request is cancelled.
+        // The thread shares the permit, because it keeps running when the request is cancelled.
+        let permit = self.0.clone();
         let handle = tokio::task::spawn_blocking(move || {
-            let _permit = self.0;
+            let _permit = permit;
             task()
         });
         handle.await.context("blocking task panicked")
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use std::sync::mpsc;
+
+    use futures_util::FutureExt;
+
+    use super::*;
+
+    #[tokio::test]
+    async fn task_keeps_its_slot_after_the_caller_is_cancelled() {
+        let pool = BlockingPool::new(NonZeroUsize::MIN);
+        let (_sender, receiver) = mpsc::channel::<()>();
+
+        // Polls the future once, which starts the task, and drops it.
+        pool.run_task(move || receiver.recv()).now_or_never();
+
+        assert!(pool.acquire_permit().now_or_never().is_none());
     }
 }

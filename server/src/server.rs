@@ -25,7 +25,7 @@ use crate::{jobs, routes};
 
 /// How long running requests and jobs may continue after the shutdown signal.
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
-/// Number of spreadsheets that are parsed or written at a time.
+/// Number of spreadsheets that are previewed, imported or exported at a time.
 const SPREADSHEET_CONCURRENCY: NonZeroUsize = NonZeroUsize::new(2).unwrap();
 
 pub struct Server {

@@ -13,6 +13,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::form::{ImportRequest, UploadedFile};
+use crate::blocking::BlockingPermit;
 use crate::db;
 use crate::db::spreadsheets::imports;
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -74,8 +75,10 @@ pub async fn create_import(
     AuthenticatedUpload(user, request): AuthenticatedUpload<ImportRequest>,
 ) -> ApiResult<Created<ImportResult>> {
     let allow_duplicate = request.allow_duplicate;
+    // Held until the pieces are inserted, so that it also bounds the converted files in memory.
+    let permit = state.spreadsheet_pool.acquire_permit().await;
     // Converted before the user is locked, so that their other writes do not wait for it.
-    let import = convert_upload(&state, user.id, request).await?;
+    let import = convert_upload(&state, &permit, user.id, request).await?;
 
     let mut transaction = begin_write(&state, user.id).await?;
     if let Some(first_result) = imports::find_import(&mut transaction, user.id, import.id).await? {
@@ -96,6 +99,7 @@ pub async fn create_import(
 
 async fn convert_upload(
     state: &AppState,
+    permit: &BlockingPermit,
     user_id: Uuid,
     request: ImportRequest,
 ) -> ApiResult<NewImport> {
@@ -118,7 +122,7 @@ async fn convert_upload(
             conversion: convert_table(&Table::read(&bytes)?, &options)?,
         })
     };
-    state.spreadsheet_pool.run_task(convert_file).await?
+    permit.run_task(convert_file).await?
 }
 
 async fn load_default_currency(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<String> {

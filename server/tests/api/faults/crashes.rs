@@ -7,8 +7,10 @@ use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::{block_before_write, sweep_aged_files};
-use crate::harness::{ServerProcess, TestApp, build_file_part, build_jpeg, build_photo_form};
+use super::sweep_aged_files;
+use crate::harness::{
+    ServerProcess, TestApp, block_before_write, build_file_part, build_jpeg, build_photo_form,
+};
 
 /// Kills `process` while `request` waits to write to `table`, and starts a new server.
 async fn crash_before_write(

@@ -5,8 +5,9 @@ use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::block_before_write;
-use crate::harness::{EventSocket, TestApp, build_jpeg, build_photo_form, wait_until};
+use crate::harness::{
+    EventSocket, TestApp, block_before_write, build_jpeg, build_photo_form, wait_until,
+};
 
 async fn drop_server_connections(app: &TestApp) {
     app.execute_sql(

@@ -1,9 +1,13 @@
+use futures_util::FutureExt;
+use reqwest::Method;
 use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::{AMBIGUOUS_FILE, FILE, build_form, import_file, list_pieces};
-use crate::harness::{EventSocket, TestApp, assert_fields, build_path, collect_field};
+use crate::harness::{
+    EventSocket, TestApp, assert_fields, block_before_write, build_path, collect_field,
+};
 
 #[sqlx::test]
 async fn preview_describes_the_columns_and_stores_nothing(pool: PgPool) {
@@ -173,6 +177,21 @@ async fn failure_in_the_last_row_imports_nothing(pool: PgPool) {
         ),
         (0, 0)
     );
+}
+
+#[sqlx::test]
+async fn import_holds_one_of_two_permits_until_its_pieces_are_inserted(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let user = app.create_user().await;
+    let _first_permit = app.state.spreadsheet_pool.acquire_permit().await;
+    let request = user
+        .build_request(Method::POST, "/imports")
+        .multipart(build_form(FILE));
+
+    let (_lock, _response) = block_before_write(&app.pool, request, "pieces").await;
+
+    let third_permit = app.state.spreadsheet_pool.acquire_permit().now_or_never();
+    assert!(third_permit.is_none());
 }
 
 #[sqlx::test]

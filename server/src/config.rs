@@ -72,4 +72,8 @@ pub struct Config {
     /// How often an idle worker checks its queue.
     #[arg(skip = Duration::from_millis(500))]
     pub job_poll_interval: Duration,
+
+    /// How often `/events` sends `heartbeat`.
+    #[arg(skip = Duration::from_secs(25))]
+    pub heartbeat_interval: Duration,
 }

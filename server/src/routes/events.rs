@@ -16,7 +16,6 @@ use crate::models::event::{ServerEvent, Signal};
 use crate::models::session::AuthenticatedUser;
 use crate::state::AppState;
 
-const HEARTBEAT_INTERVAL: Duration = Duration::from_secs(25);
 const HANDSHAKE_TIMEOUT: Duration = Duration::from_secs(10);
 const MAX_MESSAGE_BYTES: usize = 1024;
 /// The token is invalid or its session has ended. Codes from 4000 are for applications.
@@ -83,7 +82,8 @@ async fn stream_events(state: &AppState, socket: &mut WebSocket) -> anyhow::Resu
     }
     send_event(socket, ServerEvent::Ready).await?;
 
-    let mut heartbeat = interval_at(Instant::now() + HEARTBEAT_INTERVAL, HEARTBEAT_INTERVAL);
+    let heartbeat_interval = state.config.heartbeat_interval;
+    let mut heartbeat = interval_at(Instant::now() + heartbeat_interval, heartbeat_interval);
     loop {
         let signal = tokio::select! {
             signal = subscription.receive_signal() => signal,
@@ -93,7 +93,11 @@ async fn stream_events(state: &AppState, socket: &mut WebSocket) -> anyhow::Resu
         };
         match signal {
             Signal::Event(event) => send_event(socket, event).await?,
-            _ if is_session_revoked(state, user).await? => return Ok(CLOSE_UNAUTHORIZED),
+            Signal::SessionsRevoked | Signal::Resynchronize
+                if is_session_revoked(state, user).await? =>
+            {
+                return Ok(CLOSE_UNAUTHORIZED);
+            }
             Signal::SessionsRevoked => {}
             Signal::Resynchronize => {
                 for event in ServerEvent::ALL_RESOURCES {

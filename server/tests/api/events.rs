@@ -1,3 +1,5 @@
+use std::time::Duration;
+
 use serde_json::json;
 use sqlx::PgPool;
 
@@ -28,6 +30,19 @@ async fn other_user_is_not_notified(pool: PgPool) {
     user.create_piece_with_photo().await;
 
     assert_eq!(socket.drain_events().await, NO_EVENTS);
+}
+
+#[sqlx::test]
+async fn idle_socket_receives_repeated_heartbeats(pool: PgPool) {
+    let interval = Duration::from_millis(10);
+    let app = TestApp::start_with(pool, |config| config.heartbeat_interval = interval).await;
+    let user = app.create_user().await;
+
+    let mut socket = EventSocket::connect(&user).await;
+
+    assert_eq!(socket.receive_event().await, "ready");
+    assert_eq!(socket.receive_event().await, "heartbeat");
+    assert_eq!(socket.receive_event().await, "heartbeat");
 }
 
 #[sqlx::test]

@@ -56,6 +56,8 @@ impl TestApp {
             analysis_queue_capacity: 8,
             bcrypt_cost: MIN_BCRYPT_COST,
             job_poll_interval: Duration::from_millis(100),
+            // Longer than any test, so that no heartbeat appears among the expected events.
+            heartbeat_interval: Duration::from_hours(1),
         };
         configure(&mut config);
         Self::spawn(pool, config, Arc::new(temporary_directory)).await

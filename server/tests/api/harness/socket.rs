@@ -35,7 +35,7 @@ impl EventSocket {
         socket
     }
 
-    /// Returns the type of the next event that is not a heartbeat.
+    /// Returns the type of the next event.
     pub async fn receive_event(&mut self) -> String {
         let message = self.receive_message().await;
         let event: Value = serde_json::from_str(message.to_text().unwrap()).unwrap();
@@ -67,16 +67,8 @@ impl EventSocket {
     }
 
     async fn receive_message(&mut self) -> Message {
-        let heartbeat = Message::text(json!({ "type": "heartbeat" }).to_string());
-        let receive = async {
-            loop {
-                let message = self.stream.next().await.unwrap().unwrap();
-                if message != heartbeat {
-                    return message;
-                }
-            }
-        };
-        let message = tokio::time::timeout(WAIT_TIMEOUT, receive).await;
-        message.expect("timed out waiting for a message")
+        let result = tokio::time::timeout(WAIT_TIMEOUT, self.stream.next()).await;
+        let message = result.expect("timed out waiting for a message");
+        message.expect("the socket is open").unwrap()
     }
 }

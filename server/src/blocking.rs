@@ -1,3 +1,5 @@
+use std::fs::File;
+use std::io::{self, Read};
 use std::num::NonZeroUsize;
 use std::sync::Arc;
 
@@ -43,6 +45,13 @@ impl BlockingPermit {
         });
         handle.await.context("blocking task panicked")
     }
+}
+
+/// Blocks the calling thread, so it belongs in a task of a [`BlockingPool`].
+pub fn read_file(mut file: File) -> io::Result<Vec<u8>> {
+    let mut bytes = Vec::new();
+    file.read_to_end(&mut bytes)?;
+    Ok(bytes)
 }
 
 #[cfg(test)]

@@ -11,10 +11,9 @@ use image::RgbImage;
 use tokio::sync::Semaphore;
 use tokio::time::timeout;
 
-use crate::blocking::{BlockingPermit, BlockingPool};
+use crate::blocking::{BlockingPermit, BlockingPool, read_file};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::models::piece::Suggestion;
-use crate::photos::read_file;
 
 /// An analysis reads the obverse and the reverse.
 pub const MAX_PHOTOS_PER_ANALYSIS: usize = 2;

@@ -5,8 +5,8 @@ use exergo_photos::{Crop, process_photo};
 use exergo_reader::locate_crop;
 use uuid::Uuid;
 
-use super::{PhotoStorage, read_file};
-use crate::blocking::BlockingPool;
+use super::PhotoStorage;
+use crate::blocking::{BlockingPool, read_file};
 use crate::error::ApiResult;
 use crate::models::photo::{CropShape, PhotoCrop, StoredImage};
 

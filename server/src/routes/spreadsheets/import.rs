@@ -1,5 +1,3 @@
-use std::io::{self, Read};
-
 use anyhow::Context;
 use axum::extract::State;
 use chrono::Utc;
@@ -8,17 +6,17 @@ use exergo_spreadsheets::{
 };
 use serde::Serialize;
 use sha2::{Digest, Sha256};
-use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::form::{ImportRequest, UploadedFile};
-use crate::blocking::BlockingPermit;
+use super::form::ImportRequest;
+use crate::blocking::{BlockingPermit, read_file};
 use crate::db;
 use crate::db::spreadsheets::imports;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::models::import::{ImportResult, NewImport};
 use crate::models::piece_edit::Visibility;
+use crate::routes::account::load_user;
 use crate::routes::extract::{AuthenticatedUpload, Created, Json};
 use crate::routes::guards::begin_write;
 use crate::state::AppState;
@@ -45,11 +43,11 @@ pub async fn preview_import(
     AuthenticatedUpload(user, request): AuthenticatedUpload<ImportRequest>,
 ) -> ApiResult<Json<ImportPreview>> {
     let mut transaction = state.database.begin_user_transaction(user.id).await?;
-    let default_currency = load_default_currency(&mut transaction, user.id).await?;
+    let default_currency = load_user(&mut transaction, user.id).await?.default_currency;
     transaction.commit().await?;
 
     let build_preview = move || {
-        let table = Table::read(&read_bytes(&request.file)?)?;
+        let table = Table::read(&read_file(request.file.content)?)?;
         Ok(Json(ImportPreview {
             row_count: table.row_count() as u32,
             columns: describe_columns(&table, &request.column_mapping, &default_currency)?,
@@ -107,14 +105,14 @@ async fn convert_upload(
     let piece_ids = imports::list_collection_piece_ids(&mut transaction, user_id).await?;
     let options = ImportOptions {
         column_mapping: request.column_mapping,
-        default_currency: load_default_currency(&mut transaction, user_id).await?,
+        default_currency: load_user(&mut transaction, user_id).await?.default_currency,
         existing_piece_ids: piece_ids.into_iter().collect(),
         now: Utc::now(),
     };
     transaction.commit().await?;
 
     let convert_file = move || {
-        let bytes = read_bytes(&request.file)?;
+        let bytes = read_file(request.file.content)?;
         Ok(NewImport {
             id: request.id.unwrap_or_else(Uuid::new_v4),
             file_name: request.file.name,
@@ -123,19 +121,6 @@ async fn convert_upload(
         })
     };
     permit.run_task(convert_file).await?
-}
-
-async fn load_default_currency(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<String> {
-    let user = db::users::find_user(connection, user_id).await?;
-    Ok(user
-        .ok_or_else(ApiError::new_account_deleted_error)?
-        .default_currency)
-}
-
-fn read_bytes(file: &UploadedFile) -> io::Result<Vec<u8>> {
-    let mut bytes = Vec::new();
-    (&file.content).read_to_end(&mut bytes)?;
-    Ok(bytes)
 }
 
 impl From<ImportError> for ApiError {

@@ -36,7 +36,7 @@ fn committed_document_is_current() {
 
     assert!(
         generated_document == *DOCUMENT,
-        "run `cargo run -- print-openapi > openapi.json`"
+        "openapi.json is stale; run `npm run generate`"
     );
 }
 

@@ -91,13 +91,22 @@ async fn failed_deletion_removes_nothing(pool: PgPool) {
 async fn deletion_of_an_owner_ends_the_access_of_viewers(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let (owner, viewer) = app.create_owner_and_viewer().await;
+
+    owner.delete_account().await;
+
+    viewer.get_shared_pieces(&owner).await.assert_status(404);
+    assert_eq!(app.count_rows("share_accesses").await, 0);
+}
+
+#[sqlx::test]
+async fn deletion_of_an_owner_notifies_the_viewers(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let (owner, viewer) = app.create_owner_and_viewer().await;
     let mut socket = EventSocket::subscribe(&viewer).await;
 
     owner.delete_account().await;
 
     assert_eq!(socket.receive_event().await, "shared_collections");
-    viewer.get_shared_pieces(&owner).await.assert_status(404);
-    assert_eq!(app.count_rows("share_accesses").await, 0);
 }
 
 #[sqlx::test]

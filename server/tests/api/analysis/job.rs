@@ -55,9 +55,9 @@ async fn piece_that_is_not_pending_is_not_analyzed(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn setting_pending_reads_two_photos_in_the_language_of_the_owner(pool: PgPool) {
+async fn setting_pending_reads_two_of_three_photos(pool: PgPool) {
     let app = TestApp::start(pool).await;
-    let user = app.anonymous.sign_up(json!({ "language": "es" })).await;
+    let user = app.create_user().await;
     let piece = user.create_piece(json!({})).await;
     for _ in 0..3 {
         user.create_photo(&piece).await;
@@ -68,8 +68,18 @@ async fn setting_pending_reads_two_photos_in_the_language_of_the_owner(pool: PgP
         .assert_status(200);
 
     app.wait_for_jobs().await;
-    let call = &app.reader.calls()[0];
-    assert_eq!((call.image_count, call.language), (2, Language::Es));
+    assert_eq!(app.reader.calls()[0].image_count, 2);
+}
+
+#[sqlx::test]
+async fn photos_are_read_in_the_language_of_the_owner(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let user = app.anonymous.sign_up(json!({ "language": "es" })).await;
+
+    create_pending_piece_with_photo(&user).await;
+
+    app.wait_for_jobs().await;
+    assert_eq!(app.reader.calls()[0].language, Language::Es);
 }
 
 #[sqlx::test]

@@ -10,22 +10,32 @@ async fn sign_up(app: &TestApp, overrides: Value) -> TestResponse {
 }
 
 #[sqlx::test]
-async fn signup_creates_a_signed_in_collector(pool: PgPool) {
+async fn signup_returns_a_valid_session(pool: PgPool) {
     let app = TestApp::start(pool).await;
 
-    let session = sign_up(&app, json!({ "email": " Ana@Example.com " }))
-        .await
-        .json();
+    let session = sign_up(&app, json!({})).await.json();
 
     let account = app.anonymous.with_session(&session).get("/account").await;
     assert_eq!(account.json(), session["user"]);
-    let expected = json!({
-        "email": "ana@example.com",
-        "role": "collector",
-        "watermarkText": "",
-        "defaultCurrency": "EUR",
-    });
+}
+
+#[sqlx::test]
+async fn signup_creates_a_collector_with_the_default_settings(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+
+    let session = sign_up(&app, json!({})).await.json();
+
+    let expected = json!({ "role": "collector", "watermarkText": "", "defaultCurrency": "EUR" });
     assert_fields(&session["user"], expected);
+}
+
+#[sqlx::test]
+async fn email_is_trimmed_and_stored_in_lower_case(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+
+    let response = sign_up(&app, json!({ "email": " Ana@Example.com " })).await;
+
+    assert_eq!(response.json()["user"]["email"], "ana@example.com");
 }
 
 #[sqlx::test]

@@ -26,8 +26,8 @@ impl EventSocket {
         }
     }
 
-    /// Connects and waits for `ready`. Discards the events of earlier requests that were still
-    /// on their way.
+    /// Connects and waits for `ready`. Discards the events of earlier requests that are still
+    /// in transit.
     pub async fn subscribe(client: &Client) -> Self {
         let mut socket = Self::connect(client).await;
         assert_eq!(socket.receive_event().await, "ready");

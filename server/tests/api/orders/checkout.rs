@@ -7,7 +7,22 @@ use crate::harness::{
 };
 
 #[sqlx::test]
-async fn checkout_creates_a_submitted_order_with_an_exact_total(pool: PgPool) {
+async fn checkout_creates_a_submitted_order_with_the_contact_details(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let seller = app.create_seller().await;
+    let buyer = app.create_user().await;
+    let item = seller.create_item(json!({})).await;
+    let contact = json!({ "contactPhone": "+34 600 000 000", "message": "Afternoons" });
+    let checkout = build_checkout(&[build_line(&item, 1)], contact.clone());
+
+    let order = buyer.post("/orders", checkout).await.json()["orders"][0].take();
+
+    assert_fields(&order, json!({ "number": 1001, "status": "submitted" }));
+    assert_fields(&order, contact);
+}
+
+#[sqlx::test]
+async fn total_is_the_exact_sum_of_the_lines(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let seller = app.create_seller().await;
     let buyer = app.create_user().await;
@@ -15,20 +30,12 @@ async fn checkout_creates_a_submitted_order_with_an_exact_total(pool: PgPool) {
         .create_item(json!({ "price": "0.10", "stock": 5 }))
         .await;
     let coin = seller.create_item(json!({ "price": "45.05" })).await;
-    let contact = json!({ "contactPhone": "+34 600 000 000", "message": "Afternoons" });
-    let checkout = build_checkout(
-        &[build_line(&holder, 3), build_line(&coin, 1)],
-        contact.clone(),
-    );
+    let lines = [build_line(&holder, 3), build_line(&coin, 1)];
 
-    let order = buyer.post("/orders", checkout).await.json()["orders"][0].take();
+    let order = buyer.submit_checkout(&lines).await.json()["orders"][0].take();
 
-    assert_fields(
-        &order,
-        json!({ "number": 1001, "status": "submitted", "total": "45.35" }),
-    );
-    assert_fields(&order, contact);
     assert_eq!(collect_field(&order["lines"], "qty"), json!([3, 1]));
+    assert_eq!(order["total"], "45.35");
 }
 
 #[sqlx::test]

@@ -76,7 +76,7 @@ async fn orientation_is_applied(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn only_the_thumbnail_is_cropped_to_the_coin(pool: PgPool) {
+async fn crop_locates_the_coin(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
     let piece = user.create_piece(json!({})).await;
@@ -88,6 +88,16 @@ async fn only_the_thumbnail_is_cropped_to_the_coin(pool: PgPool) {
         photo["crop"]["x"].as_u64().unwrap().abs_diff(300) < 30,
         "{photo}"
     );
+}
+
+#[sqlx::test]
+async fn only_the_thumbnail_is_cropped_to_the_coin(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let user = app.create_user().await;
+    let piece = user.create_piece(json!({})).await;
+
+    let photo = user.upload_photo(&piece, build_coin_jpeg()).await.json();
+
     let (thumbnail_width, thumbnail_height) = get_dimensions(&user, &photo, "/thumb").await;
     assert!(thumbnail_width.abs_diff(thumbnail_height) < 10);
     assert_eq!(get_dimensions(&user, &photo, "").await, (1200, 900));

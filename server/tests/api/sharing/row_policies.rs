@@ -1,8 +1,7 @@
 //! SQL that runs directly under the request role, as a handler without any filter would.
 
 use serde_json::json;
-use sqlx::AssertSqlSafe;
-use sqlx::PgPool;
+use sqlx::{AssertSqlSafe, PgPool};
 
 use super::{PRIVATE_MARKER, build_private_fields};
 use crate::harness::{TestApp, TestUser, get_id};

@@ -10,19 +10,26 @@ use crate::harness::{
 };
 
 #[sqlx::test]
-async fn preview_describes_the_columns_and_stores_nothing(pool: PgPool) {
+async fn preview_describes_the_columns(pool: PgPool) {
     let app = TestApp::start(pool).await;
     let user = app.create_user().await;
 
-    let preview = user
-        .post_form("/imports/preview", build_form(FILE))
-        .await
-        .json();
+    let response = user.post_form("/imports/preview", build_form(FILE)).await;
 
     assert_eq!(
-        collect_field(&preview["columns"], "field"),
+        collect_field(&response.json()["columns"], "field"),
         json!(["country", "denomination", "year", "pricePaid"])
     );
+}
+
+#[sqlx::test]
+async fn preview_stores_no_piece(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let user = app.create_user().await;
+
+    let response = user.post_form("/imports/preview", build_form(FILE)).await;
+
+    response.assert_status(200);
     assert_eq!(app.count_rows("pieces").await, 0);
 }
 

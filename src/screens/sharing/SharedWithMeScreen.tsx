@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Users from 'lucide-react-native/icons/users';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type FlatList, View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -15,6 +15,7 @@ import { Skeleton, SkeletonBlock } from '../../components/Skeleton/Skeleton';
 import { StatusBarCover } from '../../components/StatusBarCover/StatusBarCover';
 import { Text } from '../../components/Text/Text';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useScrollTracking } from '../../hooks/useScrollTracking';
 import { useSharedCollections } from '../../hooks/useSharedCollections';
 import { radius } from '../../styles';
@@ -33,7 +34,7 @@ export function SharedWithMeScreen({
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const { data, error, isPending, refetch } = useSharedCollections();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(refetch);
   const { scrollOffset, handleScroll } = useScrollTracking();
   const isUnavailable = !isOnline || error !== null;
   const collections = isUnavailable ? [] : (data ?? []);
@@ -52,12 +53,6 @@ export function SharedWithMeScreen({
   function openCollection(ownerId: string) {
     dismissNotice();
     navigation.navigate('SharedCollection', { ownerId });
-  }
-
-  async function handleRefresh() {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
   }
 
   function renderEmptyList() {
@@ -134,8 +129,7 @@ export function SharedWithMeScreen({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         progressViewOffset={insets.top}
-        refreshing={isRefreshing}
-        onRefresh={handleRefresh}
+        {...refreshProps}
         onScroll={handleScroll}
       />
       <StatusBarCover height={insets.top} scrollOffset={scrollOffset} />

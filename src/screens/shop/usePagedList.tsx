@@ -1,10 +1,11 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Banner } from '../../components/Banner/Banner';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useTheme } from '../../styles';
 import { RequestErrorState } from '../common/RequestErrorState';
 import { useStyles } from './styles';
@@ -26,7 +27,7 @@ export function usePagedList<Row extends { id: string }>(
   const styles = useStyles();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(query.refetch);
   const hasFailed = !isOnline || (query.isError && !query.isFetchNextPageError);
 
   function renderPlaceholder() {
@@ -65,12 +66,7 @@ export function usePagedList<Row extends { id: string }>(
     keyboardShouldPersistTaps: 'handled',
     // A new row appears at the top, instead of above the visible rows.
     maintainVisibleContentPosition: { disabled: true },
-    refreshing: isRefreshing,
-    onRefresh: async () => {
-      setIsRefreshing(true);
-      await query.refetch();
-      setIsRefreshing(false);
-    },
+    ...refreshProps,
     onEndReached: () => {
       if (query.hasNextPage && !query.isFetchingNextPage && !query.isError) {
         query.fetchNextPage();

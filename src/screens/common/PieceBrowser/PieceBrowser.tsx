@@ -9,12 +9,12 @@ import {
   useEffectEvent,
   useMemo,
   useRef,
-  useState,
 } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { NoResultsState } from '../../../components/EmptyState/NoResultsState';
 import { StatusBarCover } from '../../../components/StatusBarCover/StatusBarCover';
+import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useSession } from '../../../hooks/useSession';
 import { useLanguage } from '../../../i18n/useLanguage';
 import type { DisplayPiece, PhotoScope } from '../../../types/piece';
@@ -78,7 +78,7 @@ export function PieceBrowser({
   const { defaultCurrency } = useSession().user;
   const { columnCount, imageSize, emptyStateOffset } = useGridLayout();
   const pinnedBar = usePinnedBar(topInset);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(onRefresh);
   const gridRef = useRef<FlashListRef<DisplayPiece>>(null);
   useScrollToTop(gridRef);
 
@@ -132,12 +132,6 @@ export function PieceBrowser({
     );
   }
 
-  async function handleRefresh() {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
-  }
-
   return (
     <View style={styles.browser}>
       <AnimatedGrid
@@ -151,8 +145,7 @@ export function PieceBrowser({
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={MAINTAIN_POSITION_DISABLED}
         progressViewOffset={topInset}
-        refreshing={isRefreshing}
-        onRefresh={handleRefresh}
+        {...refreshProps}
         onScroll={pinnedBar.handleScroll}
         scrollEventThrottle={16}
         ListHeaderComponent={

@@ -22,7 +22,7 @@ async function openSlowCollection() {
       ...Array(FIRST_PIECE_PAGE_SIZE).fill({ denomination: '8 reales' }),
     ],
   });
-  scenario.phone.intercept(scenario.piecesRoute, async forward => {
+  scenario.phone.interceptRequests(scenario.piecesRoute, async forward => {
     const response = await forward();
     await new Promise(resolve => setTimeout(resolve, RESPONSE_TIME_MS));
     return response;

@@ -77,7 +77,7 @@ export class FakePhone {
    * Passes requests that start with `route`, such as "POST /pieces", to
    * `handler(forward)`. Returns the function that removes the interceptor.
    */
-  intercept(route, handler) {
+  interceptRequests(route, handler) {
     const interceptor = { route, handler };
     this.interceptors.unshift(interceptor);
     return () => {
@@ -89,7 +89,7 @@ export class FakePhone {
 
   /** Makes the server answer `route` with one of its own errors. */
   failRequests(route, status = 500, code = 'internal_error') {
-    return this.intercept(route, () => ({
+    return this.interceptRequests(route, () => ({
       status,
       data: { code, message: code },
     }));
@@ -97,7 +97,7 @@ export class FakePhone {
 
   /** Lets the server commit requests to `route`, and drops its responses. */
   dropResponses(route) {
-    return this.intercept(route, async forward => {
+    return this.interceptRequests(route, async forward => {
       await forward();
       throw new Error('socket hang up');
     });
@@ -107,7 +107,7 @@ export class FakePhone {
   holdResponses(route) {
     let deliverResponses;
     const delivery = new Promise(resolve => (deliverResponses = resolve));
-    const removeInterceptor = this.intercept(route, async forward => {
+    const removeInterceptor = this.interceptRequests(route, async forward => {
       const response = await forward();
       await delivery;
       return response;
@@ -115,17 +115,17 @@ export class FakePhone {
     return { deliverResponses, removeInterceptor };
   }
 
-  /** Holds requests to `route` until `release`. `arrived` resolves on the first. */
+  /** Holds requests to `route` until `releaseRequests`; the first resolves `arrival`. */
   holdRequests(route) {
-    let release;
+    let releaseRequests;
     let markArrived;
-    const released = new Promise(resolve => (release = resolve));
-    const arrived = new Promise(resolve => (markArrived = resolve));
-    this.intercept(route, forward => {
+    const released = new Promise(resolve => (releaseRequests = resolve));
+    const arrival = new Promise(resolve => (markArrived = resolve));
+    this.interceptRequests(route, forward => {
       markArrived();
       return released.then(forward);
     });
-    return { arrived, release };
+    return { arrival, releaseRequests };
   }
 
   async sendRequest({ method, url, headers, params = {}, data }) {

@@ -89,7 +89,7 @@ describe('signing up', () => {
 
     await submitSignUp();
     await pressButton('Create account');
-    await advanceFrames(request.release);
+    await advanceFrames(request.releaseRequests);
 
     expect(server.listRequests('POST /auth/signup')).toHaveLength(1);
   });
@@ -138,7 +138,7 @@ describe('resetting the password', () => {
 
     await pressButton('Send a new code');
     await pressButton('Send a new code');
-    await advanceFrames(request.release);
+    await advanceFrames(request.releaseRequests);
 
     // The first request is that of requestResetCode.
     expect(server.listRequests('POST /auth/reset')).toHaveLength(2);

@@ -145,6 +145,18 @@ describe('photos', () => {
     expect(phone.imagePicker.pickPhotos).toHaveBeenCalledTimes(1);
   });
 
+  it.each(['Save', 'Save and add another'])(
+    'disables "%s" until the picked photos have arrived',
+    async name => {
+      const { phone } = await openEditor();
+      phone.imagePicker.pickPhotos.mockReturnValue(new Promise(() => {}));
+
+      await pressButton('Gallery');
+
+      expect(screen.getByRole('button', { name })).toBeDisabled();
+    },
+  );
+
   it('removes a photo', async () => {
     const { phone } = await openEditor();
     phone.imagePicker.pickPhotos.mockResolvedValue(phone.createPickResult(2));

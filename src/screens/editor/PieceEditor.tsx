@@ -16,7 +16,7 @@ import type { StackScreenProps } from '../../types/navigation';
 import type { DisplayPhoto, PieceFields } from '../../types/piece';
 import { type PieceFormOutput, pieceFormSchema } from '../../utils/pieceForm';
 import { DiscardGuard } from '../common/DiscardGuard';
-import { PhotoField } from '../common/PhotoField/PhotoField';
+import { PhotoField, useIsAddingPhotos } from '../common/PhotoField/PhotoField';
 import { AnalysisBanner } from './AnalysisBanner';
 import { DetailFields } from './DetailFields';
 import { EditorMenu } from './EditorMenu';
@@ -48,6 +48,7 @@ export function PieceEditor({ draft, isRestored, onAddAnother }: Props) {
   const [outcome, setOutcome] = useState<'saved' | 'deleted' | null>(null);
   const hasChanges = (form.formState.isDirty || isRestored) && outcome === null;
   const isSaving = form.formState.isSubmitting || outcome !== null;
+  const isAddingPhotos = useIsAddingPhotos();
   const closeDraft = useDraftStorage(form, draft);
 
   // An effect, so that DiscardGuard has seen `outcome` before the screen closes.
@@ -107,6 +108,7 @@ export function PieceEditor({ draft, isRestored, onAddAnother }: Props) {
             <Button
               label={t('common.save')}
               flexGrow={6}
+              isDisabled={isAddingPhotos}
               isLoading={isSaving}
               onPress={saveAndClose.submitForm}
             />
@@ -130,7 +132,7 @@ export function PieceEditor({ draft, isRestored, onAddAnother }: Props) {
               label={t('editor.saveAndAddAnother')}
               icon={CopyPlus}
               variant="plain"
-              isDisabled={isSaving}
+              isDisabled={isSaving || isAddingPhotos}
               onPress={saveAndContinue.submitForm}
             />
           )}

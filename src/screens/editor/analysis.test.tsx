@@ -27,7 +27,7 @@ it('keeps a typed year when the analysis returns', async () => {
   await pressButton('Camera');
   await typeText('Year', '1970');
 
-  await advanceFrames(request.release);
+  await advanceFrames(request.releaseRequests);
 
   expect(getField('Year')).toHaveDisplayValue('1970');
 });
@@ -71,7 +71,7 @@ it('ignores the reading of a photo that was removed meanwhile', async () => {
   await pressButton('Photo 1 of 1');
   await pressButton('Remove photo');
 
-  await advanceFrames(request.release);
+  await advanceFrames(request.releaseRequests);
 
   expect(getField('Denomination')).toHaveDisplayValue('');
 });

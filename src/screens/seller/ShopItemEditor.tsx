@@ -18,7 +18,7 @@ import {
   shopItemFormSchema,
   toItemFormValues,
 } from '../../utils/shopItemForm';
-import { PhotoField } from '../common/PhotoField/PhotoField';
+import { PhotoField, useIsAddingPhotos } from '../common/PhotoField/PhotoField';
 import { LeaveGuard } from '../shop/LeaveGuard';
 import { CategoryFields } from './CategoryFields';
 import { OfferFields } from './OfferFields';
@@ -32,6 +32,7 @@ export function ShopItemEditor({ original }: { original: ShopItem | null }) {
   const showToast = useShowToast();
   const { user } = useSession();
   const { saveItem, uploadIndex } = useSaveShopItem(original);
+  const isAddingPhotos = useIsAddingPhotos();
   const [isSaved, setIsSaved] = useState(false);
   const form = useZodForm(
     shopItemFormSchema,
@@ -101,6 +102,7 @@ export function ShopItemEditor({ original }: { original: ShopItem | null }) {
             <Button
               label={t(original ? 'common.save' : 'seller.editor.publish')}
               flexGrow={6}
+              isDisabled={isAddingPhotos}
               isLoading={isSubmitting || isSaved}
               onPress={submitForm}
             />

@@ -31,10 +31,12 @@ async function openItem(fields = {}) {
 /** Publishes an item with two photos, of which only the first is uploaded. */
 async function failSecondUpload() {
   const scenario = await fillNewItem({ photoCount: 2 });
-  const stopFailing = scenario.phone.intercept('POST /photos', forward =>
-    scenario.items[0].photos.length === 0
-      ? forward()
-      : Promise.reject(new Error('Network Error')),
+  const stopFailing = scenario.phone.interceptRequests(
+    'POST /photos',
+    forward =>
+      scenario.items[0].photos.length === 0
+        ? forward()
+        : Promise.reject(new Error('Network Error')),
   );
   await pressButton('Publish');
   stopFailing();
@@ -56,6 +58,15 @@ describe('a new item', () => {
     expect(screen.getByRole('button', { name: 'Duro' })).toHaveTextContent(
       /€12\.50/,
     );
+  });
+
+  it('cannot be published until the picked photos have arrived', async () => {
+    const { phone } = await fillNewItem();
+    phone.imagePicker.pickPhotos.mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Gallery');
+
+    expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
   });
 
   it('stores measurements and mintage in the format of the API', async () => {
@@ -203,7 +214,7 @@ describe('stock that an order reserves during an edit', () => {
   it('is kept when the order arrives during the save', async () => {
     const { item, phone } = await openItem({ stock: 1 });
     await typeText('Stock', '2');
-    phone.intercept('PATCH /shop/items', forward => {
+    phone.interceptRequests('PATCH /shop/items', forward => {
       item.stock = 0;
       return forward();
     });

@@ -17,7 +17,7 @@ function interceptLaterPages(phone, route, handler) {
   const interceptor = jest
     .fn(handler)
     .mockImplementationOnce(forward => forward());
-  return phone.intercept(route, interceptor);
+  return phone.interceptRequests(route, interceptor);
 }
 
 describe('a collection of several pages', () => {

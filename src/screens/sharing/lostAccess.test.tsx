@@ -39,7 +39,7 @@ describe('open screens', () => {
     await openSharedCollection(phone);
 
     shares.revokeCode(share.owner);
-    await advanceFrames(heldRequests.release);
+    await advanceFrames(heldRequests.releaseRequests);
 
     expect(screen.getByText(EXPLANATION)).toBeOnTheScreen();
   });
@@ -102,7 +102,7 @@ describe('cached photos', () => {
   it('are erased when their download ends after the revocation', async () => {
     const scenario = await createViewerScenario();
     let finishDownload;
-    scenario.phone.intercept(
+    scenario.phone.interceptRequests(
       'GET /photos',
       forward =>
         new Promise(resolve => {

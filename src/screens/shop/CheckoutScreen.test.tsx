@@ -112,11 +112,11 @@ describe('the order form', () => {
 
   it('stays open while the request is in flight', async () => {
     const { phone } = await openCheckout();
-    const { release } = phone.holdRequests('POST /orders');
+    const { releaseRequests } = phone.holdRequests('POST /orders');
     await pressButton('Send request');
 
     await pressButton('Back');
-    await advanceFrames(release);
+    await advanceFrames(releaseRequests);
 
     expect(screen.getByText('Request sent')).toBeOnTheScreen();
   });

@@ -136,7 +136,7 @@ describe('Item Detail', () => {
 
   it('shows a change that is made while the item first loads', async () => {
     const { items, phone } = await openShop({ items: [{}] });
-    const removeInterceptor = phone.intercept(
+    const removeInterceptor = phone.interceptRequests(
       'GET /shop/items/',
       () => new Promise(() => {}),
     );

@@ -234,7 +234,7 @@ describe('importing', () => {
     await pressButton('Back');
     server.addRoutes({ 'POST /imports': () => 'a proxy error page' });
 
-    await advanceFrames(request.release);
+    await advanceFrames(request.releaseRequests);
 
     expect(screen.getByText(/^Couldn't reach the server/)).toBeOnTheScreen();
   });

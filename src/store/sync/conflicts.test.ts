@@ -169,10 +169,10 @@ describe('one device', () => {
     await first.editPiece(pieceId, { year: 1957 });
     const request = first.phone.holdRequests('PATCH /pieces');
     const run = first.runSync();
-    await request.arrived;
+    await request.arrival;
 
     await first.editPiece(pieceId, { year: 1966 });
-    request.release();
+    request.releaseRequests();
     await run;
 
     expect(listServerPieces()).toMatchObject([{ year: 1966 }]);

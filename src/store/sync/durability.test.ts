@@ -93,7 +93,7 @@ describe('a transient failure', () => {
       pieces: [{}],
     });
     await client.editPiece(pieces[0].id, { year: 1957 });
-    phone.intercept('PATCH /pieces', () => ({ status, data }));
+    phone.interceptRequests('PATCH /pieces', () => ({ status, data }));
 
     await client.runSync();
 
@@ -108,7 +108,7 @@ describe('a transient failure', () => {
       pieces: [{}],
     });
     await client.removePiece(pieces[0].id);
-    phone.intercept('DELETE /pieces', () => ({
+    phone.interceptRequests('DELETE /pieces', () => ({
       status: 200,
       data: '<html></html>',
     }));

@@ -27,7 +27,7 @@ describe('the running sync', () => {
     const { client, phone } = await createSyncingClient();
     const startTimeMs = Date.now();
     const attemptTimes = [];
-    phone.intercept('POST /pieces', () => {
+    phone.interceptRequests('POST /pieces', () => {
       attemptTimes.push(Date.now() - startTimeMs);
       return { status: 502, data: '' };
     });

@@ -77,7 +77,7 @@ describe('a deletion that the server commits erases unsent work', () => {
   it('when a sync succeeds before the request reaches the server', async () => {
     const scenario = await createUnsentWork();
     const { client, phone, sync } = scenario;
-    phone.intercept(DELETION_ROUTE, async forward => {
+    phone.interceptRequests(DELETION_ROUTE, async forward => {
       await sync.syncNow();
       await forward();
       throw new Error('socket hang up');

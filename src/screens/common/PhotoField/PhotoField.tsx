@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
@@ -24,6 +24,13 @@ import { CachedPhoto } from '../CachedPhoto';
 import { PermissionSheet } from '../PermissionSheet';
 import { PhotoMenu } from './PhotoMenu';
 import { useStyles } from './styles';
+
+const ADDITION_KEY = ['photoAddition'];
+
+/** True until the picked photos are in the form; a save before would omit them. */
+export function useIsAddingPhotos() {
+  return useIsMutating({ mutationKey: ADDITION_KEY }) > 0;
+}
 
 interface AddTileProps {
   icon: LucideIcon;
@@ -83,7 +90,11 @@ export function PhotoField({ photos, scope, onChange }: Props) {
   }
 
   // The tiles are disabled meanwhile, or addPhotos would undo their change.
-  const addition = useMutation({ mutationFn: addPhotos, onError: showError });
+  const addition = useMutation({
+    mutationKey: ADDITION_KEY,
+    mutationFn: addPhotos,
+    onError: showError,
+  });
   const loadingSource = addition.isPending ? addition.variables : null;
 
   return (

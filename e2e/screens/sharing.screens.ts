@@ -156,6 +156,9 @@ test('a shared collection', async ({ page, account, t, captureScreen }) => {
 
   await pressButton(page, /^8 reales/);
   await captureScreen('shared-piece');
+  await page.context().setOffline(true);
+  await captureScreen('shared-piece-offline');
+  await page.context().setOffline(false);
   const piece = (await owner.listPieces()).find(({ year }) => year === 1761);
   await owner.fetchJson('DELETE', `/pieces/${piece.id}`);
   await getText(page, t('sharing.piece.deletedTitle')).waitFor();

@@ -25,6 +25,7 @@ import {
 import { scrollBy, test } from './fixtures';
 
 const CATALOG_URL = /\/shop\/items\?/;
+const ITEM_URL = /\/shop\/items\/[\da-f-]+$/;
 const ORDERS_URL = /\/orders$/;
 const ORDER_URL = /\/orders\/[^/]+$/;
 const SELLER_ITEMS_URL = /\/seller\/items\?/;
@@ -190,6 +191,17 @@ test('cart and checkout', async ({
   await captureScreen('shop-item-in-cart');
   await pressButton(page, t('shop.item.viewCart', { quantity: 2 }));
   await captureScreen('cart');
+
+  const releaseItemRequests = await holdRequests(page, ITEM_URL);
+  await pressText(page, coin.title);
+  await captureScreen('shop-item-loading');
+  releaseItemRequests();
+  await pressButton(page, t('common.back'));
+  await failRequests(page, ITEM_URL);
+  await pressText(page, penny.title);
+  await getText(page, t('common.errorTitle')).waitFor();
+  await captureScreen('shop-item-error');
+  await pressButton(page, t('common.back'));
 
   await updateShopItem(seller, coin, { price: '920.00' });
   await updateShopItem(seller, penny, { stock: 0 });

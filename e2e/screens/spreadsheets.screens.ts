@@ -108,6 +108,29 @@ test('repeated import', async ({ page, account, t, captureScreen }) => {
   await captureScreen('import-failed');
 });
 
+test('report requests', async ({ page, account, t, captureScreen }) => {
+  await signIn(page, account);
+  await pressButton(page, t('collection.importSpreadsheet'));
+  await chooseSpreadsheet(
+    page,
+    t('spreadsheets.start.chooseFile'),
+    SPREADSHEETS.numista,
+  );
+  await pressButton(page, IMPORT_BUTTON);
+  await getText(page, t('spreadsheets.report.title')).waitFor();
+  await page.reload();
+  await openTab(page, t('common.tabs.Settings'));
+  await pressButton(page, t('settings.import'));
+
+  await failRequests(page, IMPORT_URL);
+  await pressButton(page, /^numista\.csv/);
+  await getText(page, t('common.errorTitle')).waitFor();
+  await captureScreen('import-report-error');
+  await holdRequests(page, IMPORT_URL);
+  await pressButton(page, t('common.retry'));
+  await captureScreen('import-report-loading');
+});
+
 test('import problems', async ({
   page,
   context,

@@ -91,7 +91,7 @@ export function filterPieces(
   return matches;
 }
 
-export interface CountryCount {
+interface CountryCount {
   key: string;
   name: string;
   pieceCount: number;

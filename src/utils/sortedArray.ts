@@ -1,4 +1,4 @@
-export type Comparator<Item> = (left: Item, right: Item) => number;
+type Comparator<Item> = (left: Item, right: Item) => number;
 
 export function compareValues<Value extends string | number | bigint>(
   left: Value,

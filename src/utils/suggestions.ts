@@ -54,7 +54,7 @@ export function getSuggestedValues(
   };
 }
 
-export type ReviewStatus = 'uploading' | 'reading' | 'suggested' | 'unread';
+type ReviewStatus = 'uploading' | 'reading' | 'suggested' | 'unread';
 
 /** How far the background reading of `piece` is; null when nothing is open. */
 export function getReviewStatus(piece: LocalPiece): ReviewStatus | null {

@@ -20,7 +20,7 @@ const MAX_ZOOM = 5;
 const ZOOM_TOLERANCE = 1.02;
 export const OVERSCROLL_DAMPING = 0.25;
 
-export interface ZoomRange {
+interface ZoomRange {
   /** The photo rect before any gesture. */
   initialRect: Rect;
   minWidth: number;

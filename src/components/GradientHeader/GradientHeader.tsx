@@ -13,7 +13,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** The header of a tab. Its content uses the `ink` colours in both schemes. */
+/** The header of a tab or a credentials form. Its content uses the `ink` colours. */
 export function GradientHeader({ title, actions, children }: Props) {
   const insets = useSafeAreaInsets();
   return (

@@ -4,7 +4,7 @@ import { ListRow } from '../ListRow/ListRow';
 import { ScrollContent } from '../ScrollContent/ScrollContent';
 import { Sheet } from '../Sheet/Sheet';
 
-export interface MenuItem {
+interface MenuItem {
   label: string;
   description?: string;
   icon: LucideIcon;

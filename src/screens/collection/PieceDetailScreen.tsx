@@ -14,6 +14,7 @@ import { MenuSheet } from '../../components/MenuSheet/MenuSheet';
 import { PieceFacts } from '../../components/PieceFacts/PieceFacts';
 import { PiecePlaceholder } from '../../components/PieceImage/PiecePlaceholder';
 import { Screen } from '../../components/Screen/Screen';
+import { ScrollContent } from '../../components/ScrollContent/ScrollContent';
 import { usePiece } from '../../hooks/usePieces';
 import type { StackScreenProps } from '../../types/navigation';
 import { getPieceName } from '../../utils/pieceLabels';
@@ -38,16 +39,18 @@ export function PieceDetailScreen({
   if (!piece) {
     return (
       <Screen onBack={navigation.goBack}>
-        <EmptyState
-          icon={Trash}
-          tone="neutral"
-          title={t('collection.pieceGoneTitle')}
-          message={t('collection.pieceGoneMessage')}>
-          <Button
-            label={t('collection.backToCollection')}
-            onPress={() => navigation.popTo('Tabs')}
-          />
-        </EmptyState>
+        <ScrollContent>
+          <EmptyState
+            icon={Trash}
+            tone="neutral"
+            title={t('collection.pieceGoneTitle')}
+            message={t('collection.pieceGoneMessage')}>
+            <Button
+              label={t('collection.backToCollection')}
+              onPress={() => navigation.popTo('Tabs')}
+            />
+          </EmptyState>
+        </ScrollContent>
       </Screen>
     );
   }

@@ -16,7 +16,7 @@ import {
   type SendRequest,
 } from './transport';
 
-export interface UploadRequest<Body> {
+interface UploadRequest<Body> {
   url: string;
   fields: Record<string, string>;
   /** Each becomes a multipart part named `file`. */

@@ -2,10 +2,7 @@ import type * as Localize from 'react-native-localize';
 
 import type { DeviceLocale } from '../types';
 
-export type LocalizeLibrary = Pick<
-  typeof Localize,
-  'getCurrencies' | 'getLocales'
->;
+type LocalizeLibrary = Pick<typeof Localize, 'getCurrencies' | 'getLocales'>;
 
 export function createDeviceLocale(library: LocalizeLibrary): DeviceLocale {
   return {

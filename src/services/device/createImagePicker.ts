@@ -3,7 +3,7 @@ import type * as ReactNativeImagePicker from 'react-native-image-picker';
 import type { ImagePicker, Permissions, PhotoPickResult } from '../types';
 import { toFilePath } from './fileUri';
 
-export type ImagePickerLibrary = Pick<
+type ImagePickerLibrary = Pick<
   typeof ReactNativeImagePicker,
   'launchCamera' | 'launchImageLibrary'
 >;

@@ -2,10 +2,7 @@ import type * as NetInfo from '@react-native-community/netinfo';
 
 import type { NetworkStatus } from '../types';
 
-export type NetworkLibrary = Pick<
-  typeof NetInfo,
-  'addEventListener' | 'configure'
->;
+type NetworkLibrary = Pick<typeof NetInfo, 'addEventListener' | 'configure'>;
 
 export function createNetworkStatus(
   library: NetworkLibrary,

@@ -4,7 +4,7 @@ import type { FileSystem, ShareSheet } from '../types';
 import { toFileUri } from './fileUri';
 import { getExchangeDirectory } from './temporaryFiles';
 
-export type ShareLibrary = Pick<typeof ReactNativeShare, 'open'>;
+type ShareLibrary = Pick<typeof ReactNativeShare, 'open'>;
 
 const RESERVED_NAME_CHARACTERS = /[/\\:*?"<>|]/g;
 

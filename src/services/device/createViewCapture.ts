@@ -3,7 +3,7 @@ import type * as ViewShot from 'react-native-view-shot';
 import type { ViewCapture } from '../types';
 import { toFilePath } from './fileUri';
 
-export type ViewShotLibrary = Pick<typeof ViewShot, 'captureRef'>;
+type ViewShotLibrary = Pick<typeof ViewShot, 'captureRef'>;
 
 export function createViewCapture(library: ViewShotLibrary): ViewCapture {
   return {

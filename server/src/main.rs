@@ -52,7 +52,7 @@ async fn main() -> anyhow::Result<()> {
 
 async fn run_server(arguments: ServeArguments) -> anyhow::Result<()> {
     let model_directory = &arguments.ocr_model_directory;
-    let reader = OcrReader::load(model_directory)
+    let reader = OcrReader::from_directory(model_directory)
         .with_context(|| format!("cannot load OCR_MODEL_DIRECTORY {model_directory:?}"))?;
     let mailer = SmtpMailer::new(arguments.smtp_url.as_deref(), &arguments.mail_from)?;
     let database = open_database(&arguments.database).await?;

@@ -33,7 +33,7 @@ pub struct OcrReader {
 
 impl OcrReader {
     /// Loads the PP-OCRv4 detector, recogniser and key list from `model_directory`.
-    pub fn load(model_directory: &Path) -> Result<Self, ReaderError> {
+    pub fn from_directory(model_directory: &Path) -> Result<Self, ReaderError> {
         let models = Models {
             detector: Detector::from_directory(model_directory)?,
             recognizer: Recognizer::from_directory(model_directory)?,

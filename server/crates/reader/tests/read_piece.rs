@@ -16,7 +16,7 @@ const COIN_REVERSE: &str = "coin-spain-5-pesetas-1975-reverse.jpg";
 
 static READER: LazyLock<OcrReader> = LazyLock::new(|| {
     let model_directory = env::var("OCR_MODEL_DIRECTORY").expect("OCR_MODEL_DIRECTORY is set");
-    OcrReader::load(Path::new(&model_directory)).unwrap()
+    OcrReader::from_directory(Path::new(&model_directory)).unwrap()
 });
 
 fn load_photo(file_name: &str) -> RgbImage {
@@ -36,7 +36,7 @@ fn read_photos(photos: &[RgbImage]) -> Option<Reading> {
 
 #[test]
 fn load_without_model_files_names_the_missing_file() {
-    let result = OcrReader::load(Path::new("no-such-directory"));
+    let result = OcrReader::from_directory(Path::new("no-such-directory"));
 
     assert!(
         matches!(result, Err(ReaderError::ModelFile { path, .. }) if path.starts_with("no-such-directory"))

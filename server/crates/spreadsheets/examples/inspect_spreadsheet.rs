@@ -10,7 +10,7 @@ fn main() -> Result<(), Box<dyn Error>> {
     let path = std::env::args_os()
         .nth(1)
         .ok_or("usage: inspect_spreadsheet FILE")?;
-    let table = Table::read(&std::fs::read(path)?)?;
+    let table = Table::from_bytes(&std::fs::read(path)?)?;
     let options = ImportOptions {
         column_mapping: Vec::new(),
         default_currency: "EUR".to_owned(),

@@ -1,6 +1,6 @@
 //! Converts collectors' spreadsheets to pieces, and pieces to spreadsheets.
 //!
-//! An import has three steps: [`Table::read`] parses the file,
+//! An import has three steps: [`Table::from_bytes`] parses the file,
 //! [`describe_columns`] proposes a field for each column, and
 //! [`convert_table`] applies that mapping with the user's corrections.
 

@@ -47,7 +47,7 @@ pub async fn preview_import(
     transaction.commit().await?;
 
     let build_preview = move || {
-        let table = Table::read(&read_file(request.file.content)?)?;
+        let table = Table::from_bytes(&read_file(request.file.content)?)?;
         Ok(Json(ImportPreview {
             row_count: table.row_count() as u32,
             columns: describe_columns(&table, &request.column_mapping, &default_currency)?,
@@ -117,7 +117,7 @@ async fn convert_upload(
             id: request.id.unwrap_or_else(Uuid::new_v4),
             file_name: request.file.name,
             file_hash: Sha256::digest(&bytes).to_vec(),
-            conversion: convert_table(&Table::read(&bytes)?, &options)?,
+            conversion: convert_table(&Table::from_bytes(&bytes)?, &options)?,
         })
     };
     permit.run_task(convert_file).await?

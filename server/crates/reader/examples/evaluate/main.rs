@@ -65,7 +65,7 @@ enum Scene {
 
 fn main() -> anyhow::Result<()> {
     let arguments = Arguments::parse();
-    let reader = OcrReader::load(&arguments.model_directory)?;
+    let reader = OcrReader::from_directory(&arguments.model_directory)?;
     let labels = read_labels(&arguments.directory)?;
     let selected_labels = (0..)
         .zip(&labels)

@@ -55,7 +55,7 @@ impl SheetBuilder {
 
     fn start_row(&mut self, row_number: u32) -> Result<(), ImportError> {
         self.total_row_count += 1;
-        // The header's index is not known yet; `Table::read` checks the exact count.
+        // The header's index is not known yet; `Table::from_bytes` checks the exact count.
         let row_count = self.total_row_count.max(row_number as usize);
         check_limit(
             row_count.saturating_sub(HEADER_SEARCH_ROW_COUNT),

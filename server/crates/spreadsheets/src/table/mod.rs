@@ -32,7 +32,7 @@ pub(crate) struct DataSheet {
 
 impl Table {
     /// Parses a CSV or XLSX file. The format is determined by content.
-    pub fn read(bytes: &[u8]) -> Result<Self, ImportError> {
+    pub fn from_bytes(bytes: &[u8]) -> Result<Self, ImportError> {
         let sheets = read_sheets(bytes)?;
         if sheets.is_empty() {
             return Err(ImportError::Empty);

@@ -174,7 +174,7 @@ fn row_appended_to_an_export_gets_its_country_code() {
 
 #[test]
 fn exported_piece_that_the_collection_still_has_is_skipped() {
-    let table = Table::read(export_csv_text(Language::En).as_bytes()).unwrap();
+    let table = Table::from_bytes(export_csv_text(Language::En).as_bytes()).unwrap();
     let options = ImportOptions {
         existing_piece_ids: [Uuid::from_u128(1)].into(),
         ..build_options()

@@ -4,7 +4,7 @@ use crate::support::*;
 
 #[track_caller]
 fn assert_unreadable(file: impl AsRef<[u8]>) {
-    let result = Table::read(file.as_ref());
+    let result = Table::from_bytes(file.as_ref());
     assert!(
         matches!(result, Err(ImportError::Unreadable(_))),
         "{result:?}"
@@ -48,13 +48,13 @@ fn prose_is_unreadable() {
 
 #[test]
 fn empty_file_is_refused() {
-    assert!(matches!(Table::read(b""), Err(ImportError::Empty)));
+    assert!(matches!(Table::from_bytes(b""), Err(ImportError::Empty)));
 }
 
 #[test]
 fn header_without_rows_is_refused() {
     assert!(matches!(
-        Table::read(b"Country,Denomination\n"),
+        Table::from_bytes(b"Country,Denomination\n"),
         Err(ImportError::Empty)
     ));
 }

@@ -6,7 +6,7 @@ use crate::support::*;
 
 #[track_caller]
 fn assert_too_large(file: impl AsRef<[u8]>, expected_unit: &str) {
-    let error = Table::read(file.as_ref()).map(drop).unwrap_err();
+    let error = Table::from_bytes(file.as_ref()).map(drop).unwrap_err();
     assert!(
         matches!(error, ImportError::TooLarge { unit, .. } if unit.starts_with(expected_unit)),
         "{error}"
@@ -20,7 +20,7 @@ fn build_rows(row_count: usize) -> String {
 #[test]
 fn file_at_the_row_limit_is_read() {
     assert_eq!(
-        Table::read(build_rows(MAX_ROW_COUNT).as_bytes())
+        Table::from_bytes(build_rows(MAX_ROW_COUNT).as_bytes())
             .unwrap()
             .row_count(),
         MAX_ROW_COUNT

@@ -6,7 +6,7 @@ use crate::support::*;
 const FILE: &str = "Country,Denomination,Box\nPeru,1 sol,Chile\n";
 
 fn describe_file(text: &str) -> Vec<ColumnDescription> {
-    describe_columns(&Table::read(text.as_bytes()).unwrap(), &[], "EUR").unwrap()
+    describe_columns(&Table::from_bytes(text.as_bytes()).unwrap(), &[], "EUR").unwrap()
 }
 
 fn detect_fields(text: &str) -> Vec<ImportField> {

@@ -43,7 +43,7 @@ pub fn try_import(
         column_mapping: column_mapping.to_vec(),
         ..build_options()
     };
-    convert_table(&Table::read(file.as_ref())?, &options)
+    convert_table(&Table::from_bytes(file.as_ref())?, &options)
 }
 
 pub fn import_file(file: impl AsRef<[u8]>) -> Conversion {

@@ -4,7 +4,7 @@ import type { Language } from '../types/api';
 import { compareValues } from './sortedArray';
 import { createMatcher, normalizeText } from './text';
 
-export type Issuer = (typeof issuers)[number];
+type Issuer = (typeof issuers)[number];
 
 const issuersByCode = new Map(issuers.map(issuer => [issuer.code, issuer]));
 

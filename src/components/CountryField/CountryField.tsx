@@ -2,17 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/useLanguage';
 import { zCreatePieceRequest } from '../../types/api';
+import type { CountryValue } from '../../types/draft';
 import { findIssuer, searchIssuers } from '../../utils/issuers';
 import { NoResultsState } from '../EmptyState/NoResultsState';
 import { SelectField } from '../Field/SelectField';
 import { type Option, OptionSheet } from '../OptionSheet/OptionSheet';
 import { SearchField } from '../SearchField/SearchField';
-
-/** `code` is null for free text; `name` is empty for no country. */
-export interface CountryValue {
-  name: string;
-  code: string | null;
-}
 
 interface Props {
   value: CountryValue;

@@ -3,7 +3,7 @@ import { ListSection } from '../ListSection/ListSection';
 import { Text } from '../Text/Text';
 import { styles } from './styles';
 
-export interface Detail {
+interface Detail {
   label: string;
   value: string | null | undefined;
 }

@@ -3,7 +3,7 @@ import type { LogLevel, ProxyOptions } from 'vite';
 import { PROJECT_DIRECTORY } from './paths';
 
 const configFile = path.join(PROJECT_DIRECTORY, 'dev/preview/vite.config.mts');
-const WEBSOCKET_RESET_MESSAGE = /ws proxy.*\b(ECONNRESET|EPIPE)\b/s;
+const DISCONNECTION_CODES = ['ECONNRESET', 'EPIPE'];
 
 function createProxy(apiUrl: string): Record<string, ProxyOptions> {
   return {
@@ -24,7 +24,11 @@ async function createPreviewLogger(level: LogLevel) {
   const logger = createLogger(level, { allowClearScreen: false });
   const logError = logger.error;
   logger.error = (message, options) => {
-    if (!WEBSOCKET_RESET_MESSAGE.test(message)) {
+    const error: NodeJS.ErrnoException | null | undefined = options?.error;
+    const isClosedTab =
+      message.includes('ws proxy') &&
+      DISCONNECTION_CODES.includes(error?.code ?? '');
+    if (!isClosedTab) {
       logError(message, options);
     }
   };

@@ -24,10 +24,9 @@ async function createPreviewLogger(level: LogLevel) {
   const logger = createLogger(level, { allowClearScreen: false });
   const logError = logger.error;
   logger.error = (message, options) => {
-    const error: NodeJS.ErrnoException | null | undefined = options?.error;
+    const { code = '' } = (options?.error ?? {}) as { code?: string };
     const isClosedTab =
-      message.includes('ws proxy') &&
-      DISCONNECTION_CODES.includes(error?.code ?? '');
+      message.includes('ws proxy') && DISCONNECTION_CODES.includes(code);
     if (!isClosedTab) {
       logError(message, options);
     }

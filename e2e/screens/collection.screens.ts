@@ -55,6 +55,9 @@ test('demo collection', async ({ page, account, t, captureScreen }) => {
   await captureScreen('detail');
   await scrollBy(page, 600);
   await captureScreen('detail-scrolled');
+  await pressButton(page, t('common.edit'));
+  await captureScreen('editor-edit');
+  await pressButton(page, t('common.cancel'));
   await pressButton(page, t('common.share'));
   await captureScreen('detail-share');
   await pressButton(page, t('common.close'));

@@ -90,8 +90,8 @@ test('batch upload', async ({ page, account, t, captureScreen }) => {
   await pressButton(page, /1975/);
   await captureScreen('detail-unread');
   await pressButton(page, t('common.back'));
-  await pressButton(page, t('piece.types.coin'));
+  await pressButton(page, t('piece.unidentified'));
   await captureScreen('detail-suggestion');
   await pressButton(page, t('common.edit'));
-  await captureScreen('editor-edit');
+  await captureScreen('editor-review');
 });

@@ -6,6 +6,7 @@ import {
   getButton,
   getField,
   getText,
+  holdRequests,
   openTab,
   pressButton,
   signIn,
@@ -102,6 +103,17 @@ test('sync of a new piece', async ({ page, account, t, captureScreen }) => {
   await page.unrouteAll();
   await page.getByRole('progressbar', { name: t('sync.uploading') }).waitFor();
   await captureScreen('sync-uploading');
+});
+
+test('sync in progress', async ({ page, account, t, captureScreen }) => {
+  await signIn(page, account);
+  await holdRequests(page, '**/api/pieces');
+  await pressButton(page, t('editor.newTitle'));
+  await getField(page, t('piece.fields.denomination')).fill('5 pesetas');
+  await pressButton(page, t('common.save'));
+  await openTab(page, t('common.tabs.Settings'));
+  await pressButton(page, new RegExp(`^${t('sync.title')}`));
+  await captureScreen('sync-syncing');
 });
 
 test('sync of a rejected edit', async ({

@@ -311,8 +311,10 @@ test('seller console', async ({ page, locale, account, t, captureScreen }) => {
   await signIn(page, seller);
   await openTab(page, t('common.tabs.Shop'));
   await pressButton(page, t('seller.title'));
+  await getText(page, t('seller.items.emptyTitle')).waitFor();
   await captureScreen('seller-items-empty');
   await openTab(page, t('seller.orders.title'));
+  await getText(page, t('seller.orders.emptyTitle')).waitFor();
   await captureScreen('seller-orders-empty');
 
   const { number } = await addOrders(account, seller);
@@ -381,8 +383,8 @@ test('seller items', async ({ page, locale, t, captureScreen }) => {
   await pressButton(page, t('common.save'));
   await page.getByRole('alert').waitFor();
   await captureScreen('seller-editor-stock-conflict');
+  await getField(page, t('seller.fields.stock')).fill('3');
   await selectOption(page, t('shop.categories.publication'));
-  await scrollBy(page, 2000);
   await captureScreen('seller-editor-publication');
   await pressButton(page, t('common.cancel'));
   await pressButton(page, t('common.discard'));

@@ -39,11 +39,16 @@ export function formatYear(year: number | null, t: TFunction) {
   return year < 0 ? t('piece.yearBc', { year: -year }) : String(year);
 }
 
+/** `coin` is the default type, so alone it does not identify a piece. */
 export function getPieceName(
-  piece: Pick<DisplayPiece, 'denomination' | 'title' | 'type'>,
+  piece: Pick<DisplayPiece, 'denomination' | 'title' | 'type' | 'country'>,
   t: TFunction,
 ) {
-  return piece.denomination ?? piece.title ?? t(`piece.types.${piece.type}`);
+  const fallbackName =
+    piece.type === 'coin' && !piece.country
+      ? t('piece.unidentified')
+      : t(`piece.types.${piece.type}`);
+  return piece.denomination ?? piece.title ?? fallbackName;
 }
 
 /** "Spain · 1966". */

@@ -3,7 +3,7 @@ import { createStyles, radius, size, spacing } from '../../styles';
 export const useStyles = createStyles(colors => {
   const outlined = {
     backgroundColor: colors.surface,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     borderWidth: 1,
   };
   return {

@@ -34,6 +34,8 @@ export function SelectField({
         <Text
           color={value ? 'text' : 'textSecondary'}
           numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.8}
           style={styles.selectValue}>
           {value || placeholder}
         </Text>

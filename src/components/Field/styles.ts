@@ -18,7 +18,7 @@ export const useStyles = createStyles(colors => ({
   box: {
     alignItems: 'center',
     backgroundColor: colors.surface,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     borderRadius: radius.input,
     borderWidth: 1,
     flexDirection: 'row',
@@ -44,7 +44,7 @@ export const useStyles = createStyles(colors => ({
   },
   inputBeforeControl: { paddingRight: 0 },
   multilineInput: { minHeight: 96, textAlignVertical: 'top' },
-  selectBox: { gap: spacing.xxs, padding: spacing.sm },
+  selectBox: { padding: spacing.sm, paddingRight: spacing.xs },
   selectValue: { flex: 1 },
   suffix: {
     alignItems: 'center',

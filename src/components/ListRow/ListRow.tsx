@@ -12,6 +12,7 @@ interface Props {
   label: string;
   description?: string;
   value?: string;
+  isValueEmphasized?: boolean;
   icon?: LucideIcon;
   iconBackground?: ColorName;
   leading?: ReactNode;
@@ -25,6 +26,7 @@ export function ListRow({
   label,
   description,
   value,
+  isValueEmphasized,
   icon,
   isDestructive,
   iconBackground = isDestructive ? 'dangerTint' : 'surfaceMuted',
@@ -56,7 +58,8 @@ export function ListRow({
           {value !== undefined && (
             <Text
               variant="label"
-              color="textSecondary"
+              weight={isValueEmphasized ? 'bold' : 'regular'}
+              color={isValueEmphasized ? 'text' : 'textSecondary'}
               style={styles.shrinkingText}>
               {value}
             </Text>

@@ -9,7 +9,7 @@ export const useStyles = createStyles(colors => ({
   step: { alignItems: 'center', flex: 1, gap: spacing.xxs },
   marker: {
     alignItems: 'center',
-    backgroundColor: colors.skeleton,
+    backgroundColor: colors.controlBorder,
     borderRadius: radius.full,
     height: MARKER_SIZE,
     justifyContent: 'center',
@@ -17,7 +17,7 @@ export const useStyles = createStyles(colors => ({
   },
   // Spans from the previous step's marker to this one's.
   connector: {
-    backgroundColor: colors.skeleton,
+    backgroundColor: colors.controlBorder,
     borderRadius: radius.full,
     height: CONNECTOR_HEIGHT,
     left: '-50%',

@@ -5,6 +5,8 @@ import { useStyles } from './styles';
 
 /** Seven grades share the 280 points of the narrowest screen. */
 const MIN_SEGMENT_WIDTH = 40;
+/** With less of the screen's width for each segment, the labels are smaller. */
+const COMPACT_SEGMENT_WIDTH = 50;
 
 interface Segment<Value extends string> {
   value: Value;
@@ -29,7 +31,9 @@ export function SegmentedControl<Value extends string>({
   onSelect,
 }: Props<Value>) {
   const styles = useStyles();
-  const minWidth = MIN_SEGMENT_WIDTH * useWindowDimensions().fontScale;
+  const { width, fontScale } = useWindowDimensions();
+  const minWidth = MIN_SEGMENT_WIDTH * fontScale;
+  const isCompact = width / segments.length < COMPACT_SEGMENT_WIDTH;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {segments.map(segment => {
@@ -47,7 +51,7 @@ export function SegmentedControl<Value extends string>({
               isSelected && (isSuggested ? styles.suggested : styles.selected),
             ]}>
             <Text
-              variant="label"
+              variant={isCompact ? 'caption' : 'label'}
               weight={isSelected ? 'bold' : 'medium'}
               color={isSelected ? 'text' : 'textSecondary'}>
               {segment.label}

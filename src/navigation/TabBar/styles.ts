@@ -6,6 +6,8 @@ export const useStyles = createStyles(colors => ({
   bar: {
     alignItems: 'center',
     backgroundColor: colors.surface,
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
     boxShadow: `0 -2px 12px ${colors.shadow}`,
     flexDirection: 'row',
   },

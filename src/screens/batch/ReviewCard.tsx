@@ -52,11 +52,7 @@ export function ReviewCard({ piece }: { piece: LocalPiece }) {
             color={isSuggested ? 'positive' : 'textSecondary'}>
             {t(`batch.statuses.${status}`)}
           </Text>
-          <Text weight="semiBold">
-            {isSuggested
-              ? getPieceName(preview, t)
-              : (piece.denomination ?? t('editor.newTitle'))}
-          </Text>
+          <Text weight="semiBold">{getPieceName(preview, t)}</Text>
           {details !== '' && (
             <Text variant="label" color="textSecondary">
               {details}

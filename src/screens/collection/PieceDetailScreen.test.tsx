@@ -19,7 +19,7 @@ it('offers to fill in a piece whose photo could not be read', async () => {
     ],
   });
 
-  await pressButton('Coin');
+  await pressButton('Unidentified');
 
   expect(
     screen.getByRole('button', { name: 'Fill in manually' }),

@@ -22,7 +22,7 @@ export function GainCard({ pieces, currency }: MoneyCardProps) {
   return (
     <Card accessible>
       <Text variant="label" color="textSecondary">
-        {t('insights.gain')}
+        {t(sellingCents < paidCents ? 'insights.loss' : 'insights.gain')}
       </Text>
       <View style={styles.spacedRow}>
         <Text variant="title">

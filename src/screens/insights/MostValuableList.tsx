@@ -25,6 +25,8 @@ export function MostValuableList({ pieces, currency }: MoneyCardProps) {
             label={getPieceName(piece, t)}
             description={formatOrigin(piece, language, t)}
             value={formatPrice(amount, currency, language)}
+            isValueEmphasized
+            trailing={null}
             onPress={() =>
               navigation.navigate('PieceDetail', { pieceId: piece.id })
             }

@@ -15,7 +15,7 @@ import { joinParts } from '../../utils/text';
 import { ShopItemThumbnail } from '../shop/ShopItemPhoto';
 import { styles } from './styles';
 
-export const ITEM_CARD_HEIGHT = 88;
+export const ITEM_CARD_HEIGHT = 92;
 
 interface Props {
   item: ShopItem;

@@ -20,7 +20,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.sm,
   },
-  itemTexts: { flex: 1, gap: 2 },
+  itemTexts: { flex: 1, gap: spacing.xxs },
   fields: { gap: spacing.md },
   lockedFields: { opacity: 0.6, pointerEvents: 'none' },
 });

@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Store from 'lucide-react-native/icons/store';
+import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
@@ -64,7 +64,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
           {user.role === 'seller' && (
             <ListSection>
               <ListRow
-                icon={Store}
+                icon={Tag}
                 iconBackground="accentTint"
                 label={t('seller.title')}
                 onPress={() => navigation.navigate('SellerConsole')}

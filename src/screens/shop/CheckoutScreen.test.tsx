@@ -110,6 +110,18 @@ describe('the order form', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/up to 10 open orders/);
   });
 
+  it('opens My orders from the limit of open orders', async () => {
+    const { phone } = await openCheckout();
+    phone.failRequests('POST /orders', 409, 'open_order_limit_reached');
+    await pressButton('Send request');
+
+    await pressButton('My orders');
+
+    expect(
+      screen.getByRole('heading', { name: 'My orders' }),
+    ).toBeOnTheScreen();
+  });
+
   it('stays open while the request is in flight', async () => {
     const { phone } = await openCheckout();
     const { releaseRequests } = phone.holdRequests('POST /orders');

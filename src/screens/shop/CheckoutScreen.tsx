@@ -12,6 +12,7 @@ import { useCart } from '../../hooks/useCart';
 import { useSubmitCheckout } from '../../hooks/useOrders';
 import { useSession } from '../../hooks/useSession';
 import { useSubmit, useZodForm } from '../../hooks/useZodForm';
+import { hasErrorCode } from '../../services/api/errors';
 import type {
   RootStackParamList,
   StackScreenProps,
@@ -74,6 +75,12 @@ export function CheckoutScreen({ navigation }: StackScreenProps<'Checkout'>) {
     }
   }, [clearErrors, errorMessage, hasConflicts]);
 
+  const ordersAction = hasErrorCode(checkout.error, 'open_order_limit_reached')
+    ? {
+        label: t('shop.orders.title'),
+        onPress: () => navigation.navigate('Orders'),
+      }
+    : undefined;
   const isSending = isSubmitting || confirmation !== null;
   if (lines.length === 0 && !isSending) {
     return <EmptyCartScreen />;
@@ -90,7 +97,11 @@ export function CheckoutScreen({ navigation }: StackScreenProps<'Checkout'>) {
         <>
           {errorMessage !== undefined && (
             <FooterRow>
-              <Banner tone="danger" message={errorMessage} />
+              <Banner
+                tone="danger"
+                message={errorMessage}
+                action={ordersAction}
+              />
             </FooterRow>
           )}
           <Button

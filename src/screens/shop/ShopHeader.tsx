@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import Store from 'lucide-react-native/icons/store';
+import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
 import { GradientHeader } from '../../components/GradientHeader/GradientHeader';
 import { IconButton } from '../../components/IconButton/IconButton';
@@ -20,7 +20,7 @@ export function ShopHeader() {
         <>
           {user.role === 'seller' && (
             <IconButton
-              icon={Store}
+              icon={Tag}
               label={
                 newOrderCount > 0
                   ? t('seller.titleWithCount', { count: newOrderCount })

@@ -29,6 +29,10 @@ function listTileLabels() {
     .map(tile => tile.props.accessibilityLabel);
 }
 
+function findLayoutHandler(element) {
+  return element.props.onLayout ?? findLayoutHandler(element.parent);
+}
+
 describe('the totals', () => {
   it('have one line per currency', async () => {
     await renderApp({
@@ -57,6 +61,17 @@ describe('the totals', () => {
 });
 
 describe('the grid', () => {
+  it('ignores a late layout event of a tile that a filter removed', async () => {
+    await renderApp({ pieces: [PESO, PESETAS, PESETAS] });
+    const handlers = screen.getAllByTestId('piece-tile').map(findLayoutHandler);
+    const event = { nativeEvent: { layout: { width: 110, height: 150 } } };
+    await selectOption('Banknotes');
+
+    await advanceFrames(() => handlers.forEach(handler => handler(event)));
+
+    expect(listTileLabels()).toEqual(['1 peso, Mexico, 1970']);
+  });
+
   it("names a piece's country in the user's language", async () => {
     await renderApp({ pieces: [PESETAS] });
 

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Banner } from '../../components/Banner/Banner';
+import { ListCell } from '../../components/ListCell/ListCell';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useTheme } from '../../styles';
@@ -62,6 +63,7 @@ export function usePagedList<Row extends { id: string }>(
   const listProps = {
     data: hasFailed ? [] : (query.data ?? []),
     keyExtractor: row => row.id,
+    CellRendererComponent: ListCell,
     keyboardDismissMode: 'on-drag',
     keyboardShouldPersistTaps: 'handled',
     // A new row appears at the top, instead of above the visible rows.

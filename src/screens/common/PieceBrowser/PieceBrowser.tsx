@@ -4,7 +4,6 @@ import {
   type ReactElement,
   type ReactNode,
   useCallback,
-  useDeferredValue,
   useEffect,
   useEffectEvent,
   useMemo,
@@ -13,6 +12,7 @@ import {
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { NoResultsState } from '../../../components/EmptyState/NoResultsState';
+import { ListCell } from '../../../components/ListCell/ListCell';
 import { StatusBarCover } from '../../../components/StatusBarCover/StatusBarCover';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useSession } from '../../../hooks/useSession';
@@ -82,15 +82,16 @@ export function PieceBrowser({
   const gridRef = useRef<FlashListRef<DisplayPiece>>(null);
   useScrollToTop(gridRef);
 
-  const deferredQuery = useDeferredValue(query);
-  const { sortOrder } = deferredQuery;
+  // Not deferred: FlashList changes its layouts during a render, so a
+  // concurrent render would invalidate the cells that are still on screen.
+  const { sortOrder } = query;
   const sortedPieces = useMemo(
     () => sortPieces(pieces, sortOrder, language, defaultCurrency),
     [pieces, sortOrder, language, defaultCurrency],
   );
   const matches = useMemo(
-    () => filterPieces(sortedPieces, deferredQuery),
-    [sortedPieces, deferredQuery],
+    () => filterPieces(sortedPieces, query),
+    [sortedPieces, query],
   );
   const isEmpty = pieces.length === 0 && !isLoading;
 
@@ -100,7 +101,7 @@ export function PieceBrowser({
       gridRef.current?.scrollToOffset({ offset: pinOffset, animated: false });
     }
   });
-  useEffect(() => scrollToFirstMatch(), [deferredQuery]);
+  useEffect(() => scrollToFirstMatch(), [query]);
 
   const renderTile = useCallback(
     ({ item }: { item: DisplayPiece }) => (
@@ -126,7 +127,7 @@ export function PieceBrowser({
       emptyState
     ) : (
       <NoResultsState
-        searchText={deferredQuery.searchText.trim()}
+        searchText={query.searchText.trim()}
         onClear={clearFilters}
       />
     );
@@ -139,6 +140,7 @@ export function PieceBrowser({
         data={matches}
         renderItem={renderTile}
         keyExtractor={getPieceId}
+        CellRendererComponent={ListCell}
         numColumns={columnCount}
         contentContainerStyle={styles.grid}
         keyboardDismissMode="on-drag"

@@ -132,6 +132,16 @@ test('prices paid of 10 and 15 EUR give an invested total of 25 EUR', async ({
   await expect(page.getByLabel('Invested: €25', { exact: true })).toBeVisible();
 });
 
+test('a search narrows the grid to its matches', async ({ page, account }) => {
+  await account.addPiece({ denomination: '5 pesetas', countryCode: 'ES' });
+  await account.addPiece({ denomination: '1 peso', countryCode: 'MX' });
+  await signIn(page, account);
+
+  await page.getByRole('searchbox').pressSequentially('espana');
+
+  await expect(page.getByTestId('piece-tile')).toHaveText([/5 pesetas/]);
+});
+
 test('a batch of photos is read in the background and accepted', async ({
   page,
   account,

@@ -39,16 +39,25 @@ export function formatYear(year: number | null, t: TFunction) {
   return year < 0 ? t('piece.yearBc', { year: -year }) : String(year);
 }
 
+type NameFields = Pick<
+  DisplayPiece,
+  'denomination' | 'title' | 'type' | 'country'
+>;
+
 /** `coin` is the default type, so alone it does not identify a piece. */
-export function getPieceName(
-  piece: Pick<DisplayPiece, 'denomination' | 'title' | 'type' | 'country'>,
-  t: TFunction,
-) {
-  const fallbackName =
-    piece.type === 'coin' && !piece.country
-      ? t('piece.unidentified')
-      : t(`piece.types.${piece.type}`);
-  return piece.denomination ?? piece.title ?? fallbackName;
+export function isUnidentified({
+  type,
+  denomination,
+  title,
+  country,
+}: NameFields) {
+  return type === 'coin' && !denomination && !title && !country;
+}
+
+export function getPieceName(piece: NameFields, t: TFunction) {
+  return isUnidentified(piece)
+    ? t('piece.unidentified')
+    : (piece.denomination ?? piece.title ?? t(`piece.types.${piece.type}`));
 }
 
 /** "Spain · 1966". */

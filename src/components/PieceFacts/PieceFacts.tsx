@@ -8,6 +8,7 @@ import {
   formatCondition,
   formatOrigin,
   getPieceName,
+  isUnidentified,
 } from '../../utils/pieceLabels';
 import { Badge } from '../Badge/Badge';
 import { DetailList } from '../DetailList/DetailList';
@@ -49,7 +50,9 @@ export function PieceFacts({ piece, notices }: Props) {
           },
           {
             label: t('piece.fields.type'),
-            value: t(`piece.types.${piece.type}`),
+            value: isUnidentified(piece)
+              ? null
+              : t(`piece.types.${piece.type}`),
           },
           {
             label: t('piece.fields.catalogReference'),

@@ -7,6 +7,7 @@ import { ActionBar } from '../ActionBar/ActionBar';
 import { IconButton } from '../IconButton/IconButton';
 import { Text } from '../Text/Text';
 import { useStyles } from './styles';
+import { BottomInsetContext } from './useBottomPadding';
 
 interface Props {
   title?: string;
@@ -57,9 +58,9 @@ export function Screen({
         )}
         {headerActions}
       </View>
-      <View style={[styles.body, !footer && { marginBottom: insets.bottom }]}>
-        {children}
-      </View>
+      <BottomInsetContext value={footer ? 0 : insets.bottom}>
+        <View style={styles.body}>{children}</View>
+      </BottomInsetContext>
       {footer && <ActionBar>{footer}</ActionBar>}
     </KeyboardAvoidingView>
   );

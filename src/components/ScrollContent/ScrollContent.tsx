@@ -1,5 +1,7 @@
 import type { Ref } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
+import { spacing } from '../../styles';
+import { useBottomPadding } from '../Screen/useBottomPadding';
 import { styles } from './styles';
 
 interface Props extends ScrollViewProps {
@@ -11,10 +13,15 @@ export function ScrollContent({
   contentContainerStyle,
   ...scrollViewProps
 }: Props) {
+  const bottomPadding = useBottomPadding(spacing.xl);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, contentContainerStyle]}
+      contentContainerStyle={[
+        styles.content,
+        bottomPadding,
+        contentContainerStyle,
+      ]}
       {...scrollViewProps}
     />
   );

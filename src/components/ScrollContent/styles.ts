@@ -5,7 +5,6 @@ export const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     gap: spacing.md,
-    paddingBottom: spacing.xl,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.xs,
   },

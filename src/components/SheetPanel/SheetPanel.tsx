@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../styles';
 import { ActionBar } from '../ActionBar/ActionBar';
 import { IconButton } from '../IconButton/IconButton';
+import { BottomInsetContext } from '../Screen/useBottomPadding';
 import { SlideIn } from '../SlideIn/SlideIn';
 import { Text } from '../Text/Text';
 import { useStyles } from './styles';
@@ -68,7 +69,7 @@ export function SheetPanel({
             onPress={onClose}
           />
         </View>
-        {children}
+        <BottomInsetContext value={0}>{children}</BottomInsetContext>
         {footer && <ActionBar>{footer}</ActionBar>}
       </SlideIn>
     </KeyboardAvoidingView>

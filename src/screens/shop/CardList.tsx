@@ -3,7 +3,9 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { CardsSkeleton } from '../../components/CardsSkeleton/CardsSkeleton';
+import { useBottomPadding } from '../../components/Screen/useBottomPadding';
 import { ScrollContent } from '../../components/ScrollContent/ScrollContent';
+import { spacing } from '../../styles';
 import { useStyles } from './styles';
 import { usePagedList } from './usePagedList';
 
@@ -24,6 +26,7 @@ export function CardList<Row extends { id: string }>({
   renderCard,
 }: Props<Row>) {
   const styles = useStyles();
+  const bottomPadding = useBottomPadding(spacing.sm);
   const { listProps, placeholder } = usePagedList(query, {
     skeleton: (
       <CardsSkeleton
@@ -47,7 +50,7 @@ export function CardList<Row extends { id: string }>({
   return (
     <FlashList
       {...listProps}
-      contentContainerStyle={styles.list}
+      contentContainerStyle={[styles.list, bottomPadding]}
       renderItem={({ item }) => (
         <View style={styles.listRow}>{renderCard(item)}</View>
       )}

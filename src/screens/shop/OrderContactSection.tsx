@@ -48,6 +48,7 @@ export function OrderContactSection({ order, party }: Props) {
         iconBackground="violetTint"
         label={t(isSeller ? 'seller.orders.sendEmail' : 'common.email')}
         description={contactEmail}
+        trailing={null}
         onPress={
           isSeller
             ? () => openUrl(buildMailUrl(contactEmail, subject), contactEmail)
@@ -60,6 +61,7 @@ export function OrderContactSection({ order, party }: Props) {
           iconBackground="accentTint"
           label={t(isSeller ? 'seller.orders.call' : 'shop.checkout.phone')}
           description={contactPhone}
+          trailing={null}
           onPress={
             isSeller
               ? () => openUrl(buildPhoneUrl(contactPhone), contactPhone)

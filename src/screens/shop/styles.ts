@@ -3,7 +3,6 @@ import { createStyles, radius, spacing } from '../../styles';
 export const useStyles = createStyles(colors => ({
   fill: { flex: 1 },
   list: {
-    paddingBottom: spacing.sm,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.xs,
   },

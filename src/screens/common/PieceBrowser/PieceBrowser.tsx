@@ -13,6 +13,7 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { NoResultsState } from '../../../components/EmptyState/NoResultsState';
 import { ListCell } from '../../../components/ListCell/ListCell';
+import { useBottomPadding } from '../../../components/Screen/useBottomPadding';
 import { StatusBarCover } from '../../../components/StatusBarCover/StatusBarCover';
 import { usePullToRefresh } from '../../../hooks/usePullToRefresh';
 import { useSession } from '../../../hooks/useSession';
@@ -74,6 +75,7 @@ export function PieceBrowser({
   onRefresh,
 }: Props) {
   const styles = useStyles();
+  const bottomPadding = useBottomPadding(styles.grid.paddingBottom);
   const language = useLanguage();
   const { defaultCurrency } = useSession().user;
   const { columnCount, imageSize, emptyStateOffset } = useGridLayout();
@@ -142,7 +144,7 @@ export function PieceBrowser({
         keyExtractor={getPieceId}
         CellRendererComponent={ListCell}
         numColumns={columnCount}
-        contentContainerStyle={styles.grid}
+        contentContainerStyle={[styles.grid, bottomPadding]}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={MAINTAIN_POSITION_DISABLED}

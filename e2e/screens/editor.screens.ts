@@ -66,6 +66,7 @@ test('editor offline', async ({ page, context, account, t, captureScreen }) => {
   await captureScreen('editor-offline');
   await context.setOffline(false);
   await getText(page, t('editor.suggested')).first().waitFor();
+  await getText(page, t('editor.readFailed')).waitFor({ state: 'hidden' });
   await captureScreen('editor-second-side');
 });
 

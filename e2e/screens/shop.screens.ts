@@ -11,6 +11,7 @@ import {
   getField,
   getText,
   holdRequests,
+  muteLiveEvents,
   openTab,
   pressButton,
   selectOption,
@@ -144,6 +145,8 @@ test('catalog requests', async ({
   t,
   captureScreen,
 }) => {
+  // The items of other tests would refetch the failed catalog.
+  await muteLiveEvents(page);
   await signIn(page, account);
   const releaseRequests = await holdRequests(page, CATALOG_URL);
   await openTab(page, t('common.tabs.Shop'));

@@ -33,9 +33,7 @@ export function SelectField({
         ]}>
         <Text
           color={value ? 'text' : 'textSecondary'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          minimumFontScale={0.8}
+          numberOfLines={2}
           style={styles.selectValue}>
           {value || placeholder}
         </Text>

@@ -44,7 +44,7 @@ export const useStyles = createStyles(colors => ({
   },
   inputBeforeControl: { paddingRight: 0 },
   multilineInput: { minHeight: 96, textAlignVertical: 'top' },
-  selectBox: { padding: spacing.sm, paddingRight: spacing.xs },
+  selectBox: { padding: spacing.xs, paddingLeft: spacing.sm },
   selectValue: { flex: 1 },
   suffix: {
     alignItems: 'center',

@@ -4,7 +4,7 @@ const HEIGHT = 8;
 
 export const useStyles = createStyles(colors => ({
   track: {
-    backgroundColor: colors.surfaceMuted,
+    backgroundColor: colors.border,
     borderRadius: radius.full,
     overflow: 'hidden',
   },

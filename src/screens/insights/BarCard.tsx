@@ -38,7 +38,7 @@ export function BarCard({
             aria-expanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
             style={[styles.spacedRow, styles.touchTarget]}>
-            <Text variant="label" color="textSecondary">
+            <Text variant="label" weight="bold">
               {isExpanded
                 ? t('insights.showFewer')
                 : t('insights.showAll', { total: bars.length })}

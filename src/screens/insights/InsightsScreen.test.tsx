@@ -28,7 +28,7 @@ it('expands the countries beyond the first five', async () => {
   });
   await pressButton('Insights');
 
-  await pressButton('All 6');
+  await pressButton('Show all (6)');
 
   expect(
     screen.getByRole('button', { name: 'Peru, 1 piece' }),

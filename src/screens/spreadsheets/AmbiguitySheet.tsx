@@ -54,7 +54,7 @@ export function AmbiguitySheet({
           <ChoiceCard
             key={format}
             label={label}
-            description={t(`spreadsheets.formats.${format}`)}
+            description={t(`spreadsheets.formatHints.${format}`)}
             isSelected={column[option] === format}
             onSelect={() => {
               onClose();

@@ -160,6 +160,29 @@ test('catalog requests', async ({
   await captureScreen('shop-offline');
 });
 
+test('item requests', async ({ page, account, t, captureScreen }) => {
+  const seller = await createSeller();
+  const { title } = await addShopItem(seller);
+  await muteLiveEvents(page);
+  await limitCatalog(page, seller);
+  await signIn(page, account);
+  await openTab(page, t('common.tabs.Shop'));
+  await pressText(page, title);
+  await pressButton(page, t('shop.item.addToCart'));
+  await pressButton(page, t('common.back'));
+  // An item of the open category would show its listed copy while it loads.
+  await openTab(page, t('shop.tabs.material'));
+  await pressButton(page, t('shop.cart.withCount', { count: 1 }));
+
+  await failRequests(page, ITEM_URL);
+  await pressText(page, title);
+  await getText(page, t('common.errorTitle')).waitFor();
+  await captureScreen('shop-item-error');
+  await holdRequests(page, ITEM_URL);
+  await pressButton(page, t('common.retry'));
+  await captureScreen('shop-item-loading');
+});
+
 test('cart and checkout', async ({
   page,
   context,
@@ -194,17 +217,6 @@ test('cart and checkout', async ({
   await captureScreen('shop-item-in-cart');
   await pressButton(page, t('shop.item.viewCart', { quantity: 2 }));
   await captureScreen('cart');
-
-  const releaseItemRequests = await holdRequests(page, ITEM_URL);
-  await pressText(page, coin.title);
-  await captureScreen('shop-item-loading');
-  releaseItemRequests();
-  await pressButton(page, t('common.back'));
-  await failRequests(page, ITEM_URL);
-  await pressText(page, penny.title);
-  await getText(page, t('common.errorTitle')).waitFor();
-  await captureScreen('shop-item-error');
-  await pressButton(page, t('common.back'));
 
   await updateShopItem(seller, coin, { price: '920.00' });
   await updateShopItem(seller, penny, { stock: 0 });

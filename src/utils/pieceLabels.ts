@@ -44,14 +44,13 @@ type NameFields = Pick<
   'denomination' | 'title' | 'type' | 'country'
 >;
 
-/** `coin` is the default type, so alone it does not identify a piece. */
-export function isUnidentified({
-  type,
-  denomination,
-  title,
-  country,
-}: NameFields) {
-  return type === 'coin' && !denomination && !title && !country;
+/** The type is never empty; it counts as unset on a coin without a name. */
+export function hasDefaultType(piece: Omit<NameFields, 'country'>) {
+  return piece.type === 'coin' && !piece.denomination && !piece.title;
+}
+
+export function isUnidentified(piece: NameFields) {
+  return hasDefaultType(piece) && !piece.country;
 }
 
 export function getPieceName(piece: NameFields, t: TFunction) {

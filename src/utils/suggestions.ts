@@ -2,6 +2,7 @@ import type { Suggestion } from '../types/api';
 import type { PieceFormValues } from '../types/draft';
 import type { LocalPiece, PieceFields } from '../types/piece';
 import { toCountryFields } from './countryValue';
+import { hasDefaultType } from './pieceLabels';
 
 /** A piece's fields or a form's, in which an empty field is null or ''. */
 type CurrentFields = Pick<
@@ -13,12 +14,9 @@ type CurrentFields = Pick<
 function pickForEmptyFields(current: CurrentFields, suggestion: Suggestion) {
   const { type, denomination, country, countryCode, year, condition } =
     suggestion;
-  // The type is never empty; it counts as unset on a coin without a name.
-  const hasDefaultType =
-    current.type === 'coin' && !current.denomination && !current.title;
   const hasYear = current.year !== null && current.year !== '';
   return {
-    ...(type && type !== current.type && hasDefaultType && { type }),
+    ...(type && type !== current.type && hasDefaultType(current) && { type }),
     ...(denomination && !current.denomination && { denomination }),
     ...(country && !current.country && { country, countryCode }),
     ...(year !== null && !hasYear && { year }),

@@ -8,18 +8,16 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button/Button';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { MenuSheet } from '../../components/MenuSheet/MenuSheet';
 import { PieceFacts } from '../../components/PieceFacts/PieceFacts';
 import { PiecePlaceholder } from '../../components/PieceImage/PiecePlaceholder';
-import { Screen } from '../../components/Screen/Screen';
-import { ScrollContent } from '../../components/ScrollContent/ScrollContent';
 import { usePiece } from '../../hooks/usePieces';
 import type { StackScreenProps } from '../../types/navigation';
 import { getPieceName } from '../../utils/pieceLabels';
 import { StageScreen } from '../common/PhotoStage/StageScreen';
 import { usePhotoIndex } from '../common/PhotoStage/usePhotoIndex';
+import { RemovedPieceScreen } from '../common/RemovedPieceScreen';
 import { DeletePieceSheet } from './DeletePieceSheet';
 import { PieceNotices } from './PieceNotices';
 
@@ -38,20 +36,11 @@ export function PieceDetailScreen({
 
   if (!piece) {
     return (
-      <Screen onBack={navigation.goBack}>
-        <ScrollContent>
-          <EmptyState
-            icon={Trash}
-            tone="neutral"
-            title={t('collection.pieceGoneTitle')}
-            message={t('collection.pieceGoneMessage')}>
-            <Button
-              label={t('collection.backToCollection')}
-              onPress={() => navigation.popTo('Tabs')}
-            />
-          </EmptyState>
-        </ScrollContent>
-      </Screen>
+      <RemovedPieceScreen
+        icon={Trash}
+        title={t('collection.pieceGoneTitle')}
+        message={t('collection.pieceGoneMessage')}
+      />
     );
   }
 

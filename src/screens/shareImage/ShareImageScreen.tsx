@@ -1,11 +1,8 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button/Button';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { Screen } from '../../components/Screen/Screen';
-import { ScrollContent } from '../../components/ScrollContent/ScrollContent';
 import { usePiece } from '../../hooks/usePieces';
 import type { StackScreenProps } from '../../types/navigation';
+import { RemovedPieceScreen } from '../common/RemovedPieceScreen';
 import { PhotoChooser } from './PhotoChooser';
 import { ShareCardScreen } from './ShareCardScreen';
 import { WatermarkScreen } from './WatermarkScreen';
@@ -39,19 +36,10 @@ export function ShareImageScreen({
     return <WatermarkScreen piece={piece} photo={photo} {...commonProps} />;
   }
   return (
-    <Screen onBack={navigation.goBack}>
-      <ScrollContent>
-        <EmptyState
-          icon={ImageOff}
-          tone="neutral"
-          title={t('shareImage.removedTitle')}
-          message={t('shareImage.removedMessage')}>
-          <Button
-            label={t('collection.backToCollection')}
-            onPress={() => navigation.popTo('Tabs')}
-          />
-        </EmptyState>
-      </ScrollContent>
-    </Screen>
+    <RemovedPieceScreen
+      icon={ImageOff}
+      title={t('shareImage.removedTitle')}
+      message={t('shareImage.removedMessage')}
+    />
   );
 }
